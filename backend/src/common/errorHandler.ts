@@ -1,0 +1,29 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+import { hasZodFastifySchemaValidationErrors } from "fastify-type-provider-zod";
+import { BadRequestError, HttpError, RateLimitError } from "./errors";
+
+function toHttpError(error: FastifyError): HttpError {
+  if (error instanceof HttpError) return error;
+  if (hasZodFastifySchemaValidationErrors(error)) {
+    const [issue] = error.validation;
+    const field = issue?.instancePath.slice(1).replaceAll("/", ".") || error.validationContext;
+    return new BadRequestError("invalid_field", `${field}: ${issue?.message}`, field);
+  }
+  if (error.statusCode !== undefined && error.statusCode < 500) {
+    return new HttpError(error.statusCode, "invalid_request", error.message);
+  }
+  return new HttpError(500, "internal_error", "Something went wrong on our side. Try again.");
+}
+
+export function sendErrorResponse(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
+  const { status, code, message, field } = toHttpError(error);
+  if (status === 500) request.log.error({ err: error }, "Request failed");
+  if (error instanceof RateLimitError) {
+    reply.header("Retry-After", Math.ceil(error.retryAfterMs / 1000));
+  }
+  return reply.status(status).send({ code, message, field });
+}

@@ -1,0 +1,5 @@
+import type { FeaturePlugin } from "../../common/context";
+
+export const authRoutes: FeaturePlugin = async () => {};
+
+export const logoutRoutes: FeaturePlugin = async () => {};

@@ -1,0 +1,54 @@
+import { millisecondsInDay } from "date-fns/constants";
+import { eq, sql } from "drizzle-orm";
+import type { onRequestAsyncHookHandler } from "fastify";
+import { hash, randomBytes } from "node:crypto";
+import type { ServerContext } from "../../common/context";
+import { UnauthorizedError } from "../../common/errors";
+import type { QueryRunner } from "../../data/database";
+import { accessTokens } from "./tables";
+
+declare module "fastify" {
+  // eslint-disable-next-line @typescript-eslint/consistent-type-definitions -- declaration merging
+  interface FastifyRequest {
+    /** Set on authenticated routes. */
+    userId: string;
+  }
+}
+
+// Counted from the last use, so that background uploads keep a token valid.
+const TOKEN_LIFETIME_MS = 365 * millisecondsInDay;
+const RENEWAL_INTERVAL_MS = 7 * millisecondsInDay;
+
+function hashToken(token: string): string {
+  return hash("sha256", token, "base64url");
+}
+
+export async function issueToken(db: QueryRunner, userId: string, nowMs: number): Promise<string> {
+  const token = randomBytes(32).toString("base64url");
+  const expiresAt = new Date(nowMs + TOKEN_LIFETIME_MS);
+  await db.insert(accessTokens).values({ tokenHash: hashToken(token), userId, expiresAt });
+  return token;
+}
+
+export function createAuthenticationHook({ db, clock }: ServerContext): onRequestAsyncHookHandler {
+  const findToken = db
+    .select({ userId: accessTokens.userId, expiresAt: accessTokens.expiresAt })
+    .from(accessTokens)
+    .where(eq(accessTokens.tokenHash, sql.placeholder("tokenHash")))
+    .prepare("find_token");
+
+  return async (request) => {
+    const tokenHash = hashToken(request.headers.authorization?.replace(/^Bearer /i, "") ?? "");
+    const [token] = await findToken.execute({ tokenHash });
+    const nowMs = clock.getTimeMs();
+    if (!token || token.expiresAt.getTime() <= nowMs) {
+      throw new UnauthorizedError("invalid_token", "Sign in again to continue.");
+    }
+    request.userId = token.userId;
+
+    const expiresAt = new Date(nowMs + TOKEN_LIFETIME_MS);
+    if (expiresAt.getTime() - token.expiresAt.getTime() > RENEWAL_INTERVAL_MS) {
+      await db.update(accessTokens).set({ expiresAt }).where(eq(accessTokens.tokenHash, tokenHash));
+    }
+  };
+}

@@ -1,0 +1,3 @@
+import type { FeaturePlugin } from "../../common/context";
+
+export const nudgeRoutes: FeaturePlugin = async () => {};

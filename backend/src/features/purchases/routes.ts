@@ -1,0 +1,5 @@
+import type { FeaturePlugin } from "../../common/context";
+
+export const purchaseRoutes: FeaturePlugin = async () => {};
+
+export const storeNotificationRoutes: FeaturePlugin = async () => {};
