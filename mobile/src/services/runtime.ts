@@ -1,0 +1,53 @@
+import type { Wake } from "@/ports/lifecycle";
+import type { Ports } from "@/ports/ports";
+import { createStore } from "zustand/vanilla";
+import { createAuthService, type AuthService } from "./auth/authService";
+import type { ReadonlyStore } from "./types";
+
+type ConnectivityState = { isOnline: boolean };
+
+/** The whole app except its screens. One exists per process. */
+export type Runtime = {
+  ports: Ports;
+  auth: AuthService;
+  connectivity: ReadonlyStore<ConnectivityState>;
+};
+
+/** Connects system events to the active account. Call it while the entry point loads. */
+export function createRuntime(ports: Ports): Runtime {
+  const auth = createAuthService(ports);
+  const connectivity = createStore<ConnectivityState>(() => ({ isOnline: true }));
+
+  async function handleWake(wake: Wake): Promise<void> {
+    const receivedAtMs = ports.clock.getTimeMs();
+    const account = await auth.restoreAccount();
+    await account?.tracking.handleWake(wake, receivedAtMs).catch(ports.reportError);
+    await account?.sync(wake.kind === "periodic" ? "periodicWake" : "locationWake");
+  }
+
+  async function refreshInForeground(): Promise<void> {
+    const { account } = auth.store.getState();
+    if (account === null || !ports.lifecycle.isForeground()) return;
+    await Promise.all([
+      account.tracking.handleForeground(),
+      account.sync("foreground"),
+      ports.lifecycle.setPeriodicWakesEnabled(true),
+    ]).catch(ports.reportError);
+  }
+
+  ports.lifecycle.setWakeHandler(handleWake);
+  ports.lifecycle.subscribe((isForeground) => {
+    if (!isForeground) return;
+    if (auth.store.getState().status === "storageUnreadable") void auth.restoreAccount();
+    void refreshInForeground();
+  });
+  ports.network.subscribe((isOnline) => {
+    const hasReconnected = isOnline && !connectivity.getState().isOnline;
+    connectivity.setState({ isOnline });
+    if (hasReconnected) void auth.store.getState().account?.sync("reconnect");
+  });
+  auth.store.subscribe(() => void refreshInForeground());
+  void auth.restoreAccount();
+
+  return { ports, auth, connectivity };
+}
