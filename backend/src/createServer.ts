@@ -7,6 +7,7 @@ import { sendErrorResponse } from "./common/errorHandler";
 import { NotFoundError } from "./common/errors";
 import { connectDatabase } from "./data/database";
 import { migrateDatabase } from "./data/migrations";
+import { appleAuthRoutes } from "./features/auth/apple/routes";
 import { authRoutes, logoutRoutes } from "./features/auth/routes";
 import { createAuthenticationHook } from "./features/auth/tokens";
 import { boardRoutes } from "./features/board/routes";
@@ -20,7 +21,7 @@ import { userRoutes } from "./features/users/routes";
 // Resolves to the same directory from src/ and from the bundle in dist/.
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL("../migrations", import.meta.url));
 
-const PUBLIC_ROUTES = [healthRoutes, authRoutes, storeNotificationRoutes];
+const PUBLIC_ROUTES = [healthRoutes, authRoutes, appleAuthRoutes, storeNotificationRoutes];
 const AUTHENTICATED_ROUTES = [
   logoutRoutes,
   userRoutes,

@@ -10,6 +10,7 @@ type RateLimit = { name: string; points: number; durationSeconds: number };
 export type RateLimiter = {
   /** Rejects with `RateLimitError` once `key` has used its points. */
   consumePoints(key: string, points?: number): Promise<void>;
+  resetPoints(key: string): Promise<void>;
 };
 
 export function createRateLimiter({ db, appSecret }: ServerContext, limit: RateLimit): RateLimiter {
@@ -23,16 +24,21 @@ export function createRateLimiter({ db, appSecret }: ServerContext, limit: RateL
     duration: limit.durationSeconds,
   });
 
+  // Keys are addresses, emails and user ids, so only their hash is stored.
+  const hashKey = (key: string) => computeKeyedHash(appSecret, "rate-limit", key);
+
   return {
     async consumePoints(key, points = 1) {
       try {
-        // Keys are addresses, emails and user ids, so only their hash is stored.
-        await limiter.consume(computeKeyedHash(appSecret, "rate-limit", key), points);
+        await limiter.consume(hashKey(key), points);
       } catch (error) {
         if (!(error instanceof RateLimiterRes)) throw error;
         const message = `Too many attempts. Try again in ${Math.ceil(error.msBeforeNext / 60_000)} min.`;
         throw new RateLimitError("rate_limited", message, error.msBeforeNext);
       }
+    },
+    async resetPoints(key) {
+      await limiter.delete(hashKey(key));
     },
   };
 }

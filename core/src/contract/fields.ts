@@ -8,6 +8,9 @@ const CODE_SEPARATORS = /[\s\u2010-\u2015-]/g;
 // Control characters, lone surrogates, line separators and bidirectional overrides.
 const FORBIDDEN_NAME_CHARACTERS = /[\p{Cc}\p{Cs}\u2028-\u202e\u2066-\u2069]/u;
 
+/** The response of a route that returns only a status. */
+export const emptyResponseSchema = z.undefined();
+
 export const idSchema = z.uuid().toLowerCase();
 
 export const instantSchema = z.iso.datetime({ offset: true });

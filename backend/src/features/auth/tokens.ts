@@ -1,6 +1,6 @@
 import { millisecondsInDay } from "date-fns/constants";
 import { eq, sql } from "drizzle-orm";
-import type { onRequestAsyncHookHandler } from "fastify";
+import type { FastifyRequest, onRequestAsyncHookHandler } from "fastify";
 import { hash, randomBytes } from "node:crypto";
 import type { ServerContext } from "../../common/context";
 import { UnauthorizedError } from "../../common/errors";
@@ -23,11 +23,27 @@ function hashToken(token: string): string {
   return hash("sha256", token, "base64url");
 }
 
+function hashRequestToken(request: FastifyRequest): string {
+  return hashToken(request.headers.authorization?.replace(/^Bearer /i, "") ?? "");
+}
+
+export function createInvalidTokenError(): UnauthorizedError {
+  return new UnauthorizedError("invalid_token", "Sign in again to continue.");
+}
+
 export async function issueToken(db: QueryRunner, userId: string, nowMs: number): Promise<string> {
   const token = randomBytes(32).toString("base64url");
   const expiresAt = new Date(nowMs + TOKEN_LIFETIME_MS);
   await db.insert(accessTokens).values({ tokenHash: hashToken(token), userId, expiresAt });
   return token;
+}
+
+export async function revokeRequestToken(db: QueryRunner, request: FastifyRequest): Promise<void> {
+  await db.delete(accessTokens).where(eq(accessTokens.tokenHash, hashRequestToken(request)));
+}
+
+export async function revokeUserTokens(db: QueryRunner, userId: string): Promise<void> {
+  await db.delete(accessTokens).where(eq(accessTokens.userId, userId));
 }
 
 export function createAuthenticationHook({ db, clock }: ServerContext): onRequestAsyncHookHandler {
@@ -38,12 +54,10 @@ export function createAuthenticationHook({ db, clock }: ServerContext): onReques
     .prepare("find_token");
 
   return async (request) => {
-    const tokenHash = hashToken(request.headers.authorization?.replace(/^Bearer /i, "") ?? "");
+    const tokenHash = hashRequestToken(request);
     const [token] = await findToken.execute({ tokenHash });
     const nowMs = clock.getTimeMs();
-    if (!token || token.expiresAt.getTime() <= nowMs) {
-      throw new UnauthorizedError("invalid_token", "Sign in again to continue.");
-    }
+    if (!token || token.expiresAt.getTime() <= nowMs) throw createInvalidTokenError();
     request.userId = token.userId;
 
     const expiresAt = new Date(nowMs + TOKEN_LIFETIME_MS);
