@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
+
+type TouchableProps = Omit<PressableProps, "style"> & { style?: StyleProp<ViewStyle> };
+
+/** A `Pressable` with the button role and the pressed and disabled appearance. */
+export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.7 }, disabled: { opacity: 0.55 } });

@@ -1,0 +1,16 @@
+export const commonText = {
+  back: "Back",
+  cancel: "Cancel",
+  close: "Close",
+  save: "Save",
+  loading: "Loading",
+  tryAgain: "Try again",
+  openSettings: "Open settings",
+  privacyPolicy: "Privacy policy",
+  loadFailed: "Couldn’t load this",
+  unexpectedError: "That didn’t work. Try again.",
+  showPassword: "Show password",
+  hidePassword: "Hide password",
+  formatDecrease: (label: string): string => `Decrease ${label.toLowerCase()}`,
+  formatIncrease: (label: string): string => `Increase ${label.toLowerCase()}`,
+};
