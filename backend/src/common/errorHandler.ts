@@ -1,6 +1,13 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { hasZodFastifySchemaValidationErrors } from "fastify-type-provider-zod";
-import { BadRequestError, HttpError, RateLimitError } from "./errors";
+import { isForeignKeyViolation, isTransientDatabaseError } from "../data/databaseErrors";
+import {
+  BadRequestError,
+  ConflictError,
+  HttpError,
+  RateLimitError,
+  ServiceUnavailableError,
+} from "./errors";
 
 function toHttpError(error: FastifyError): HttpError {
   if (error instanceof HttpError) return error;
@@ -12,6 +19,13 @@ function toHttpError(error: FastifyError): HttpError {
   if (error.statusCode !== undefined && error.statusCode < 500) {
     return new HttpError(error.statusCode, "invalid_request", error.message);
   }
+  if (isTransientDatabaseError(error)) {
+    return new ServiceUnavailableError("database_unavailable", "Unlatch is busy. Try again soon.");
+  }
+  // An account was deleted between the request's checks and its write.
+  if (isForeignKeyViolation(error)) {
+    return new ConflictError("account_deleted", "That account no longer exists.");
+  }
   return new HttpError(500, "internal_error", "Something went wrong on our side. Try again.");
 }
 
@@ -21,7 +35,7 @@ export function sendErrorResponse(
   reply: FastifyReply,
 ): FastifyReply {
   const { status, code, message, field } = toHttpError(error);
-  if (status === 500) request.log.error({ err: error }, "Request failed");
+  if (status >= 500) request.log.error({ err: error }, "Request failed");
   if (error instanceof RateLimitError) {
     reply.header("Retry-After", Math.ceil(error.retryAfterMs / 1000));
   }

@@ -1,4 +1,20 @@
-import type { z } from "zod";
+import { readFileSync } from "node:fs";
+import { z } from "zod";
+
+/** Returns a schema that reads the file at a path and converts it with `parseContents`. */
+export function createFileSchema<Value>(
+  description: string,
+  parseContents: (contents: Buffer) => Value,
+): z.ZodType<Awaited<Value>> {
+  return z.string().transform((path, context) => {
+    try {
+      return parseContents(readFileSync(path));
+    } catch {
+      context.addIssue(`cannot read "${path}" as ${description}`);
+      return z.NEVER;
+    }
+  });
+}
 
 /** Parses environment variables, treating an empty one as unset. The error names each bad one. */
 export function parseSettings<Settings>(

@@ -7,6 +7,7 @@ import {
 import { emptyResponseSchema } from "@unlatch/core/contract/fields";
 import type { FeaturePlugin } from "../../common/context";
 import { createRateLimiter } from "../../common/rateLimiter";
+import { startCleanupWorker } from "./cleanup";
 import { logInWithPassword, registerAccount, resetPassword } from "./passwordService";
 import { AUTH_RATE_LIMITS } from "./rateLimits";
 import { revokeRequestToken } from "./tokens";
@@ -18,6 +19,7 @@ export const authRoutes: FeaturePlugin = async (app, { context }) => {
   const dailyCodesPerEmail = createRateLimiter(context, AUTH_RATE_LIMITS.dailyCodesPerEmail);
   const signInsPerIp = createRateLimiter(context, AUTH_RATE_LIMITS.signInsPerIp);
   const loginsPerEmail = createRateLimiter(context, AUTH_RATE_LIMITS.loginsPerEmail);
+  await startCleanupWorker(context);
 
   app.post(
     "/auth/code",

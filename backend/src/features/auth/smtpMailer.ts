@@ -1,8 +1,8 @@
 import { createTransport } from "nodemailer";
 import type { Mailer } from "./services";
 
-// A request waits for its mail, and nodemailer's default timeouts are minutes long.
-const SMTP_TIMEOUT_MS = 8000;
+// A request waits for its mail, so this stays below the app's 8-second request timeout.
+const SMTP_TIMEOUT_MS = 6000;
 
 type SmtpError = { code?: string; responseCode?: number };
 
