@@ -1,4 +1,9 @@
-import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+import type {
+  FastifyError,
+  FastifyReply,
+  FastifyRequest,
+  FastifySchemaValidationError,
+} from "fastify";
 import { hasZodFastifySchemaValidationErrors } from "fastify-type-provider-zod";
 import { isForeignKeyViolation, isTransientDatabaseError } from "../data/databaseErrors";
 import {
@@ -9,11 +14,17 @@ import {
   ServiceUnavailableError,
 } from "./errors";
 
+function getFieldPath({ instancePath, params }: FastifySchemaValidationError): string {
+  // An issue about unknown keys points at the enclosing object and lists the keys.
+  const unknownKeys = Array.isArray(params.keys) ? params.keys : [];
+  return [...instancePath.split("/"), unknownKeys[0]].filter(Boolean).join(".");
+}
+
 function toHttpError(error: FastifyError): HttpError {
   if (error instanceof HttpError) return error;
   if (hasZodFastifySchemaValidationErrors(error)) {
     const [issue] = error.validation;
-    const field = issue?.instancePath.slice(1).replaceAll("/", ".") || error.validationContext;
+    const field = (issue && getFieldPath(issue)) || error.validationContext;
     return new BadRequestError("invalid_field", `${field}: ${issue?.message}`, field);
   }
   if (error.statusCode !== undefined && error.statusCode < 500) {

@@ -1,7 +1,8 @@
 import type { AppleSignInRequest, TokenResponse } from "@unlatch/core/contract/auth";
-import { eq, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import type { ServerContext } from "../../../common/context";
 import { ServiceUnavailableError, UnauthorizedError } from "../../../common/errors";
+import { lockKey } from "../../../data/advisoryLock";
 import type { QueryRunner } from "../../../data/database";
 import { createUser } from "../../users/createUser";
 import { appleIdentities } from "../tables";
@@ -48,8 +49,7 @@ async function findOrCreateUser(
   subject: string,
   nowMs: number,
 ): Promise<string> {
-  // Serializes concurrent first sign-ins, which have no row to lock yet.
-  await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${subject}, 0))`);
+  await lockKey(transaction, subject);
   const [identity] = await transaction
     .select()
     .from(appleIdentities)
