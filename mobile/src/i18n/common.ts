@@ -1,4 +1,5 @@
 export const commonText = {
+  tabs: { Home: "Home", Board: "Board", Profile: "Profile", Friends: "Friends" },
   back: "Back",
   cancel: "Cancel",
   close: "Close",

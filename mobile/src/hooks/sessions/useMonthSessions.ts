@@ -1,0 +1,23 @@
+import { useAccount } from "@/context/accountContext";
+import type { SessionView } from "@/services/sessions/types";
+import { useQuery } from "@tanstack/react-query";
+import { useStore } from "zustand";
+
+export type MonthSessions = {
+  sessions: SessionView[] | undefined;
+  isUnreadable: boolean;
+  reloadSessions: () => void;
+};
+
+/** Returns the sessions of the month that contains `day`. */
+export function useMonthSessions(day: string): MonthSessions {
+  const service = useAccount().sessions;
+  const month = day.slice(0, "YYYY-MM".length);
+  const { isError, refetch } = useQuery({
+    queryKey: ["sessionMonth", month],
+    queryFn: () => service.loadMonth(month).then(() => month),
+    staleTime: Infinity,
+  });
+  const sessions = useStore(service.store, (state) => state.sessionsByMonth[month]);
+  return { sessions, isUnreadable: isError, reloadSessions: () => void refetch() };
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from "react";
+
+export function DaySessionsScreen(): ReactNode {
+  return null;
+}

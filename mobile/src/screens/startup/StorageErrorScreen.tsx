@@ -1,0 +1,16 @@
+import { ErrorState } from "@/components/common/ErrorState";
+import { Screen } from "@/components/common/Screen";
+import { authText } from "@/i18n/auth";
+import type { ReactNode } from "react";
+
+export function StorageErrorScreen({ onRetry }: { onRetry: () => void }): ReactNode {
+  return (
+    <Screen title={authText.appName}>
+      <ErrorState
+        title={authText.storageErrorTitle}
+        message={authText.storageErrorMessage}
+        onRetry={onRetry}
+      />
+    </Screen>
+  );
+}
