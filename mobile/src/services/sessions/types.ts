@@ -1,27 +1,19 @@
 import type { AccountService, ReadonlyStore } from "@/services/types";
 import type { PersonalRecord } from "@unlatch/core/contract/users";
+import type { AchievementMetrics } from "@unlatch/core/progress/achievements";
+import type { ScoredSession } from "@unlatch/core/progress/scoredSession";
 import type { SessionRecord } from "@unlatch/core/sessions/sessionRecord";
 
-export type SessionView = SessionRecord & {
-  /** Zero while live. */
-  durationMin: number;
-  counted: boolean;
-  notCountedReason: "tooShort" | "overlap" | null;
-  xp: number;
-  xpBreakdown: { minuteXp: number; goalBonusXp: number; streakBonusXp: number };
-  recordKinds: PersonalRecord["kind"][];
-  syncStatus: "synced" | "pending" | "refused";
-};
+/** A refused session is not counted, and has no `notCountedReason`. */
+export type SessionView = ScoredSession & { syncStatus: "synced" | "pending" | "refused" };
 
-export type ProgressView = {
+/** Index it by an achievement's `metric` for the progress towards that achievement. */
+export type ProgressView = AchievementMetrics & {
   totalXp: number;
-  level: number;
   currentStreak: number;
-  bestStreak: number;
   weeklyXp: number;
   /** Counted minutes of today's ended sessions. */
   todayMin: number;
-  countedSessionCount: number;
   records: PersonalRecord[];
 };
 

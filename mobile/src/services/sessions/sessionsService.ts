@@ -1,0 +1,44 @@
+import type { Unsubscribe } from "@/ports/subscription";
+import type { ProfileService } from "@/services/profile/profileService";
+import type { AccountContext } from "@/services/types";
+import type { SessionRecord } from "@unlatch/core/sessions/sessionRecord";
+import { startMinuteTicker } from "./minuteTicker";
+import { createSessionRepository } from "./sessionRepository";
+import { createSessionSync } from "./sessionSync";
+import type { SessionsService } from "./types";
+
+export function createSessionsService(
+  context: AccountContext,
+  { profile }: { profile: Pick<ProfileService, "refreshProfile"> },
+): SessionsService {
+  const { ports } = context;
+  const repository = createSessionRepository(context);
+  const sessionSync = createSessionSync(context, repository, profile);
+  let stopTicker: Unsubscribe | undefined;
+
+  async function recordSession(session: SessionRecord): Promise<void> {
+    await repository.saveSession(session);
+    sessionSync.startSync();
+  }
+
+  function refreshToday(): void {
+    repository.refreshToday().catch(ports.reportError);
+  }
+
+  return {
+    store: repository.store,
+    loadMonth: repository.loadMonth,
+    previewDeletion: repository.previewDeletion,
+    recordSession,
+    deleteSession: (session) => recordSession({ ...session, status: "discarded" }),
+    load() {
+      stopTicker ??= startMinuteTicker(ports, refreshToday);
+      return repository.load();
+    },
+    sync: sessionSync.sync,
+    dispose() {
+      stopTicker?.();
+      sessionSync.dispose();
+    },
+  };
+}

@@ -1,0 +1,58 @@
+import { ApiError } from "@/api/apiError";
+import type { ApiClient } from "@/api/client";
+import { postSessions } from "@/api/sessions";
+import { MAX_UPLOAD_BATCH_SIZE, type UploadResult } from "@unlatch/core/contract/sessions";
+import type { SessionRecord } from "@unlatch/core/sessions/sessionRecord";
+import { FUTURE_SESSION_REASON } from "@unlatch/core/sessions/uploadBatch";
+import { toSessionUpload } from "@unlatch/core/sessions/wireFormat";
+import type { UploadOutcome } from "./outbox";
+import type { SessionRepository } from "./sessionRepository";
+
+/** A session without an outcome stays pending. */
+function toOutcomes(batch: SessionRecord[], results: UploadResult[]): UploadOutcome[] {
+  return batch.flatMap((session, index) => {
+    const result = results[index];
+    if (!result || result.reason === FUTURE_SESSION_REASON) return [];
+    return { session, syncStatus: result.accepted ? "synced" : "refused" };
+  });
+}
+
+/** One malformed session fails the whole request. The error's `field` has its index. */
+function findMalformedSession(batch: SessionRecord[], error: unknown): SessionRecord | undefined {
+  if (!(error instanceof ApiError) || error.status !== 400) return undefined;
+  const match = /^sessions\.(\d+)/.exec(error.field ?? "");
+  return match ? batch[Number(match[1])] : undefined;
+}
+
+async function uploadBatch(api: ApiClient, batch: SessionRecord[]): Promise<UploadOutcome[]> {
+  try {
+    return toOutcomes(batch, await postSessions(api, batch.map(toSessionUpload)));
+  } catch (error) {
+    const malformed = findMalformedSession(batch, error);
+    if (!malformed) throw error;
+    const remaining = batch.filter((session) => session !== malformed);
+    const outcomes = remaining.length > 0 ? await uploadBatch(api, remaining) : [];
+    return [{ session: malformed, syncStatus: "refused" }, ...outcomes];
+  }
+}
+
+/**
+ * Sends each pending version of a session once, in start order, including those saved meanwhile.
+ * Resolves to the number that the backend accepted.
+ */
+export async function uploadOutbox(api: ApiClient, repository: SessionRepository): Promise<number> {
+  const sentVersions = new Set<SessionRecord>();
+  let acceptedCount = 0;
+  while (true) {
+    const batch = repository
+      .listPendingSessions()
+      .filter((session) => !sentVersions.has(session))
+      .slice(0, MAX_UPLOAD_BATCH_SIZE);
+    if (batch.length === 0) return acceptedCount;
+    for (const session of batch) sentVersions.add(session);
+
+    const outcomes = await uploadBatch(api, batch);
+    if (outcomes.length > 0) await repository.saveUploadOutcomes(outcomes);
+    acceptedCount += outcomes.filter(({ syncStatus }) => syncStatus === "synced").length;
+  }
+}
