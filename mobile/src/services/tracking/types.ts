@@ -1,14 +1,12 @@
 import type { Wake } from "@/ports/lifecycle";
 import type { ScreenTimeAuthorization } from "@/ports/screenTime";
 import type { ReadonlyStore } from "@/services/types";
+import type { LockStatus } from "@unlatch/core/lock/lockStatus";
+import type { LockEntry } from "@unlatch/core/lock/lockTimeline";
 import type { Coordinates, LocationAccess, LocationReading } from "@unlatch/core/presence/types";
 import type { SessionRecord } from "@unlatch/core/sessions/sessionRecord";
 
-export type LockStatus =
-  | { state: "off"; reason: "notAuthorized" | "noApps" | "switchedOff" | "noHome" }
-  | { state: "paused"; reason: "paused"; untilMs: number }
-  | { state: "locked"; reason: "atHome" | "locationDenied" | "positionUnknown" | "awayExpired" }
-  | { state: "unlocked"; reason: "away" };
+export type PauseResult = "started" | "allowanceUsed" | "schedulingFailed";
 
 export type TrackingView = {
   lock: LockStatus;
@@ -26,7 +24,7 @@ export type TrackingView = {
   /** Empty when today's free pause is used. */
   pauseOptionsMin: number[];
   /** Newest first. */
-  lockHistory: { atMs: number; lock: LockStatus }[];
+  lockHistory: LockEntry[];
 };
 
 /** Decides the lock and records sessions. Needs neither React nor the network. */
@@ -45,7 +43,7 @@ export type TrackingService = {
   setHomeZone(zone: Coordinates & { radiusM: number }): Promise<void>;
   setAppCount(appCount: number): Promise<void>;
   setLockEnabled(isEnabled: boolean): Promise<void>;
-  startPause(durationMin: number): Promise<"started" | "allowanceUsed" | "schedulingFailed">;
+  startPause(durationMin: number): Promise<PauseResult>;
   startSession(): Promise<void>;
   endSession(): Promise<void>;
   /** For sign-out: ends a live session, lifts the shield and stops all monitoring. */

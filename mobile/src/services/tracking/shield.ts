@@ -1,0 +1,48 @@
+import type { AccountContext } from "@/services/types";
+import { getShieldPlan, type ShieldPlan } from "@unlatch/core/lock/shieldPlan";
+import type { TrackingState } from "@unlatch/core/lock/trackingState";
+
+/** The only caller of `screenTime.applyPlan`. */
+export type Shield = {
+  /** Rejects when a transition cannot be scheduled. */
+  applyFullPlan(state: TrackingState): Promise<void>;
+  /** When a transition cannot be scheduled, applies the present lock without transitions. */
+  applyPlanWithFallback(state: TrackingState): Promise<void>;
+  /** Makes the next call reach the platform even if the plan is unchanged. */
+  invalidatePlan(): void;
+  removePlan(): Promise<void>;
+};
+
+export function createShield({ ports, userId }: AccountContext): Shield {
+  // Location updates arrive every second, and each plan restarts native monitors.
+  let appliedPlanJson: string | null = null;
+
+  async function applyPlan(plan: ShieldPlan): Promise<void> {
+    const planJson = JSON.stringify(plan);
+    if (planJson === appliedPlanJson) return;
+    appliedPlanJson = planJson;
+    try {
+      await ports.screenTime.applyPlan(userId, plan);
+    } catch (error) {
+      appliedPlanJson = null;
+      throw error;
+    }
+  }
+
+  return {
+    applyFullPlan: (state) => applyPlan(getShieldPlan(state, ports.clock.getTimeMs())),
+    async applyPlanWithFallback(state) {
+      const plan = getShieldPlan(state, ports.clock.getTimeMs());
+      try {
+        await applyPlan(plan);
+      } catch (error) {
+        ports.reportError(error);
+        await applyPlan({ ...plan, transitions: [] });
+      }
+    },
+    invalidatePlan() {
+      appliedPlanJson = null;
+    },
+    removePlan: () => applyPlan({ isShielded: false, transitions: [] }),
+  };
+}
