@@ -1,0 +1,60 @@
+import type { ScreenTime, ScreenTimeAuthorization } from "@/ports/screenTime";
+import * as DeviceActivity from "react-native-device-activity";
+import { replaceMonitors } from "./monitors";
+import { createMonitors } from "./monitorSchedule";
+import {
+  DRAFT_SELECTION_ID,
+  clearSelection,
+  getSelectionId,
+  liftShield,
+  shieldSelection,
+} from "./selection";
+import { saveShieldAppearance } from "./shieldAppearance";
+
+// One second in total, because a background wake lasts only about ten.
+const POLL_OPTIONS = { pollIntervalMs: 100, maxAttempts: 10 };
+
+const { approved, denied, notDetermined } = DeviceActivity.AuthorizationStatus;
+
+function toAuthorization(status: DeviceActivity.AuthorizationStatusType): ScreenTimeAuthorization {
+  if (status === approved) return { status: "approved", missingPermissions: [] };
+  return {
+    status: status === notDetermined ? "undetermined" : "denied",
+    missingPermissions: ["screenTime"],
+  };
+}
+
+export function createIosScreenTime(): ScreenTime {
+  let launchPoll: Promise<unknown> | undefined;
+
+  return {
+    async getAuthorization() {
+      // The status can read notDetermined just after launch, so the first call polls it.
+      launchPoll ??= DeviceActivity.pollAuthorizationStatus(POLL_OPTIONS);
+      await launchPoll;
+      return toAuthorization(DeviceActivity.getAuthorizationStatus());
+    },
+    async requestAuthorization() {
+      try {
+        await DeviceActivity.requestAuthorization("individual");
+      } catch {
+        // "Don't Allow" rejects the request and can leave the status notDetermined.
+        return toAuthorization(denied);
+      }
+      return toAuthorization(await DeviceActivity.pollAuthorizationStatus(POLL_OPTIONS));
+    },
+    async applyPlan(userId, plan) {
+      const selectionId = getSelectionId(userId);
+      saveShieldAppearance();
+      // In this order, a scheduling failure cannot leave the apps unlocked without a re-lock.
+      if (plan.isShielded) shieldSelection(selectionId);
+      await replaceMonitors(createMonitors(plan, selectionId));
+      if (!plan.isShielded) liftShield();
+    },
+    getBlockedUsageMs: async () => null,
+    async deleteSelection(userId) {
+      clearSelection(getSelectionId(userId));
+      clearSelection(DRAFT_SELECTION_ID);
+    },
+  };
+}

@@ -1,0 +1,9 @@
+import type { KeyValueStorage } from "@/ports/storage";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+export const storage: KeyValueStorage = {
+  getItem: (key) => AsyncStorage.getItem(key),
+  setItem: (key, value) => AsyncStorage.setItem(key, value),
+  removeItem: (key) => AsyncStorage.removeItem(key),
+  getAllKeys: () => AsyncStorage.getAllKeys(),
+};
