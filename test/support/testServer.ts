@@ -53,10 +53,15 @@ export async function startTestServer(overrides: Partial<ServerServices> = {}) {
     return { ...user!, token, ...createClient(token) };
   }
 
+  /** Returns the verification code in the subject of the latest mail. */
+  function getLatestCode() {
+    return sentMail.at(-1)!.subject.match(/\d{6}/)![0];
+  }
+
   async function close() {
     await app.close();
     await dropDatabase(databaseName);
   }
 
-  return { app, context, clock, sentMail, createClient, addUser, close };
+  return { app, context, clock, sentMail, getLatestCode, createClient, addUser, close };
 }

@@ -7,6 +7,7 @@ export const DEFAULT_DAILY_GOAL_MIN = 30;
 const CODE_SEPARATORS = /[\s\u2010-\u2015-]/g;
 // Control characters, lone surrogates, line separators and bidirectional overrides.
 const FORBIDDEN_NAME_CHARACTERS = /[\p{Cc}\p{Cs}\u2028-\u202e\u2066-\u2069]/u;
+const VISIBLE_CHARACTER = /[^\s\p{Cf}\p{M}\u115f\u1160\u2800\u3164\uffa0]/u;
 
 /** The response of a route that returns only a status. */
 export const emptyResponseSchema = z.undefined();
@@ -54,6 +55,7 @@ export const displayNameSchema = z
   .trim()
   .normalize("NFC")
   .refine((name) => [...name].length >= 2, "Use at least 2 characters.")
+  .regex(VISIBLE_CHARACTER, "Use a name that others can read.")
   .refine((name) => [...name].length <= 24, "Use at most 24 characters.")
   .refine(
     (name) => !FORBIDDEN_NAME_CHARACTERS.test(name),
