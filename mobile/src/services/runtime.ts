@@ -1,10 +1,12 @@
 import type { Wake } from "@/ports/lifecycle";
 import type { Ports } from "@/ports/ports";
 import { createStore } from "zustand/vanilla";
+import type { AuthState } from "./auth/accountManager";
 import { createAuthService, type AuthService } from "./auth/authService";
 import type { ReadonlyStore } from "./types";
 
 type ConnectivityState = { isOnline: boolean };
+type ReceivedWake = { wake: Wake; receivedAtMs: number };
 
 /** The whole app except its screens. One exists per process. */
 export type Runtime = {
@@ -17,12 +19,25 @@ export type Runtime = {
 export function createRuntime(ports: Ports): Runtime {
   const auth = createAuthService(ports);
   const connectivity = createStore<ConnectivityState>(() => ({ isOnline: true }));
+  // Geofence events that arrived while storage was unreadable. The system does not resend them.
+  const deferredWakes: ReceivedWake[] = [];
+
+  async function handleWakeWithoutAccount(received: ReceivedWake): Promise<void> {
+    if (auth.store.getState().status === "signedOut") {
+      // Monitoring outlives the process if stopping it failed at sign-out.
+      const { location } = ports;
+      await Promise.all([location.stopGeofence(), location.stopUpdates()]).catch(ports.reportError);
+    } else if (received.wake.kind === "geofence") {
+      deferredWakes.push(received);
+    }
+  }
 
   async function handleWake(wake: Wake): Promise<void> {
     const receivedAtMs = ports.clock.getTimeMs();
     const account = await auth.restoreAccount();
-    await account?.tracking.handleWake(wake, receivedAtMs).catch(ports.reportError);
-    await account?.sync(wake.kind === "periodic" ? "periodicWake" : "locationWake");
+    if (account === null) return handleWakeWithoutAccount({ wake, receivedAtMs });
+    await account.tracking.handleWake(wake, receivedAtMs).catch(ports.reportError);
+    await account.sync(wake.kind === "periodic" ? "periodicWake" : "locationWake");
   }
 
   async function refreshInForeground(): Promise<void> {
@@ -33,6 +48,15 @@ export function createRuntime(ports: Ports): Runtime {
       account.sync("foreground"),
       ports.lifecycle.setPeriodicWakesEnabled(true),
     ]).catch(ports.reportError);
+  }
+
+  function handleAuthChange({ status, account }: AuthState, previous: AuthState): void {
+    const isTokenExpiry = status === "tokenExpired" && previous.status === "signedIn";
+    if (account === null || isTokenExpiry) return;
+    for (const { wake, receivedAtMs } of deferredWakes.splice(0)) {
+      account.tracking.handleWake(wake, receivedAtMs).catch(ports.reportError);
+    }
+    void refreshInForeground();
   }
 
   ports.lifecycle.setWakeHandler(handleWake);
@@ -46,7 +70,7 @@ export function createRuntime(ports: Ports): Runtime {
     connectivity.setState({ isOnline });
     if (hasReconnected) void auth.store.getState().account?.sync("reconnect");
   });
-  auth.store.subscribe(() => void refreshInForeground());
+  auth.store.subscribe(handleAuthChange);
   void auth.restoreAccount();
 
   return { ports, auth, connectivity };

@@ -90,8 +90,15 @@ export function createAccountManager(ports: Ports): AccountManager {
     return store.getState().account;
   }
 
+  /** Lets the user lift the shield and erase data that can no longer be read. */
+  async function createUnloadedAccount(): Promise<Account | null> {
+    const active = await activeAccount.read();
+    return active && createAccount(ports, active.userId, createCredentials(active.userId));
+  }
+
   async function deactivateAccount(shouldEraseData: boolean): Promise<void> {
-    const account = await restoreAccount();
+    let account = await restoreAccount();
+    if (shouldEraseData) account ??= await createUnloadedAccount();
     if (account === null) return;
     await account.tracking.stopTracking();
     await ports.lifecycle.setPeriodicWakesEnabled(false);
@@ -101,8 +108,9 @@ export function createAccountManager(ports: Ports): AccountManager {
         await ports.screenTime.deleteSelection(account.userId);
         await clearAccountStorage(ports.storage, account.userId);
       }
-      await storedToken.remove();
+      // In this order, a kill between the two leaves the user signed out.
       await activeAccount.remove();
+      await storedToken.remove();
     } finally {
       store.setState({ status: "signedOut", account: null });
     }

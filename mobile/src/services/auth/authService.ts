@@ -16,7 +16,7 @@ export type AuthService = Pick<AccountManager, "store" | "restoreAccount"> & {
   getSuggestedName(userId: string): string | undefined;
   /** Stops tracking and keeps the account's device data. Works offline. */
   signOut(): Promise<void>;
-  /** Stops tracking and deletes the account's device data. Works offline. */
+  /** Stops tracking and deletes the account's device data, even unreadable data. Works offline. */
   eraseDeviceData(): Promise<void>;
   deleteAccount(): Promise<void>;
 };

@@ -7,17 +7,25 @@ export type Permissions = {
   authorization: ScreenTimeAuthorization;
 };
 
+async function readAuthorization(
+  { screenTime, lifecycle }: Ports,
+  previous: ScreenTimeAuthorization,
+): Promise<ScreenTimeAuthorization> {
+  const current = await screenTime.getAuthorization();
+  if (current.status !== "undetermined") return current;
+  // iOS also reports `undetermined` after a refusal, and just after a background launch.
+  if (previous.status === "denied" || !lifecycle.isForeground()) return previous;
+  return current;
+}
+
 /** Reads both permissions. One that cannot be read keeps its value from `previous`. */
 export async function readPermissions(ports: Ports, previous: Permissions): Promise<Permissions> {
   const [locationAccess, authorization] = await Promise.all([
     ports.location.getAccess().catch(ports.reportError),
-    ports.screenTime.getAuthorization().catch(ports.reportError),
+    readAuthorization(ports, previous.authorization).catch(ports.reportError),
   ]);
-  // iOS reports `undetermined` just after a launch, which must not lift the shield in a wake.
-  const isAuthorizationReliable =
-    authorization && (authorization.status !== "undetermined" || ports.lifecycle.isForeground());
   return {
     locationAccess: locationAccess ?? previous.locationAccess,
-    authorization: isAuthorizationReliable ? authorization : previous.authorization,
+    authorization: authorization ?? previous.authorization,
   };
 }

@@ -1,3 +1,4 @@
+import type { ScreenTimeAuthorization } from "@/ports/screenTime";
 import type { SessionsService } from "@/services/sessions/types";
 import type { AccountContext } from "@/services/types";
 import { getPauseOptionsMin } from "@unlatch/core/lock/allowances";
@@ -25,6 +26,8 @@ export type TrackingQueue = {
   submitCommand(command: TrackingInput): Promise<void>;
   /** Applies the current permissions and the deadlines that have passed. */
   refreshState(): Promise<void>;
+  /** Stores the user's answer to the system prompt. */
+  submitAuthorization(authorization: ScreenTimeAuthorization): Promise<void>;
   registerGeofence(): Promise<void>;
   startPause(durationMin: number, isPro: boolean): Promise<PauseResult>;
   /** Rejects, and keeps tracking, when the shield cannot be lifted. */
@@ -106,6 +109,11 @@ export function createTrackingQueue(
       }),
     submitCommand: (command) => enqueueTask(() => processInputs(command)),
     refreshState: () => enqueueTask(processInputs),
+    submitAuthorization: (authorization) =>
+      enqueueTask(async () => {
+        await repository.commitInputs({ ...repository.getPermissions(), authorization });
+        await applyEffects();
+      }),
     registerGeofence: () =>
       enqueueTask(() => monitor.registerGeofence(repository.getState()).catch(ports.reportError)),
     startPause: (durationMin, isPro) =>

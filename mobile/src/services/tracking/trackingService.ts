@@ -90,7 +90,8 @@ export function createTrackingService(
     checkLocation: () => queue.refreshState().then(position.checkLocation),
     getCurrentReading: position.getCurrentReading,
     requestLocationAccess: () => ports.location.requestAccess().then(handleForeground),
-    requestAuthorization: () => ports.screenTime.requestAuthorization().then(queue.refreshState),
+    requestAuthorization: () =>
+      ports.screenTime.requestAuthorization().then(queue.submitAuthorization),
     async setHomeZone({ lat, lng, radiusM }) {
       const homeZone = { id: ports.device.createUuid(), lat, lng, radiusM };
       await queue.submitCommand({ kind: "setHomeZone", homeZone });
