@@ -47,3 +47,13 @@ export function formatDay(day: string): string {
 export function formatShortDay(day: string): string {
   return format(parseISO(day), "EEE, MMM d");
 }
+
+/** "January 2027" for the `month` "2027-01". */
+export function formatMonth(month: string): string {
+  return format(parseISO(month), "MMMM yyyy");
+}
+
+/** "Jan 8, 2027" for an ISO 8601 `instant`. */
+export function formatDate(instant: string): string {
+  return format(parseISO(instant), "MMM d, yyyy");
+}

@@ -50,6 +50,9 @@ export function Sheet({ title, titleTone, onClose, children, footer }: SheetProp
         ref={sheetRef}
         detached
         enablePanDownToClose
+        // Leaves horizontal drags to a slider in the content.
+        activeOffsetY={[-8, 8]}
+        failOffsetX={[-8, 8]}
         enableDynamicSizing={!footer}
         snapPoints={footer ? FULL_HEIGHT : undefined}
         topInset={insets.top + spacing.md}
