@@ -9,10 +9,8 @@ export type MonthSessions = {
   reloadSessions: () => void;
 };
 
-/** Returns the sessions of the month that contains `day`. */
-export function useMonthSessions(day: string): MonthSessions {
+export function useMonthSessions(month: string): MonthSessions {
   const service = useAccount().sessions;
-  const month = day.slice(0, "YYYY-MM".length);
   const { isError, refetch } = useQuery({
     queryKey: ["sessionMonth", month],
     queryFn: () => service.loadMonth(month).then(() => month),
