@@ -9,6 +9,7 @@ import { DaySessionsScreen } from "@/screens/sessions/DaySessionsScreen";
 import { SessionDetailScreen } from "@/screens/sessions/SessionDetailScreen";
 import { BlockedAppsScreen } from "@/screens/settings/BlockedAppsScreen";
 import { DailyGoalScreen } from "@/screens/settings/DailyGoalScreen";
+import { EditNameScreen } from "@/screens/settings/EditNameScreen";
 import { HomeZoneScreen } from "@/screens/settings/HomeZoneScreen";
 import { SettingsScreen } from "@/screens/settings/SettingsScreen";
 import { StoreScreen } from "@/screens/store/StoreScreen";
@@ -28,6 +29,7 @@ export function MainNavigator(): ReactNode {
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="BlockedApps" component={BlockedAppsScreen} />
       <Stack.Screen name="HomeZone" component={HomeZoneScreen} />
+      <Stack.Screen name="EditName" component={EditNameScreen} />
       <Stack.Screen name="AddFriend" component={AddFriendScreen} />
       <Stack.Screen name="FriendProfile" component={FriendProfileScreen} />
       <Stack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />

@@ -24,6 +24,7 @@ export type MainRoutes = {
   Settings: undefined;
   BlockedApps: undefined;
   HomeZone: undefined;
+  EditName: undefined;
   AddFriend: undefined;
   FriendProfile: { userId: string };
   BlockedPeople: undefined;
