@@ -36,7 +36,7 @@ export const friendProfileSchema = friendSchema.extend({
   /** The viewer's Monday, as on the board. */
   weekStart: daySchema,
   weeklyXp: z.int(),
-  /** The days with a counted session in the last `RECENT_WEEK_COUNT` weeks, oldest first. */
+  /** The days with a counted session in the last four weeks, newest first. */
   recentDays: z.array(daySchema),
   /** The time until the viewer may nudge again. A duration is immune to a wrong phone clock. */
   nudgeCooldownMs: z.int(),

@@ -1,3 +1,11 @@
+import { boardSchema } from "@unlatch/core/contract/board";
 import type { FeaturePlugin } from "../../common/context";
+import { createBoardService } from "./boardService";
 
-export const boardRoutes: FeaturePlugin = async () => {};
+export const boardRoutes: FeaturePlugin = async (app, { context }) => {
+  const { getWeeklyBoard } = createBoardService(context);
+
+  app.get("/board/week", { schema: { response: { 200: boardSchema } } }, ({ userId }) =>
+    getWeeklyBoard(userId),
+  );
+};
