@@ -7,10 +7,11 @@ import { doesSystemAgree } from "@unlatch/core/presence/presenceState";
 import type { LocationReading, Side } from "@unlatch/core/presence/types";
 import type { TrackingQueue } from "./trackingQueue";
 
-const FOREGROUND_TIMEOUT_MS = 10_000;
+type CheckLimits = { timeoutMs: number; maxReadingCount: number };
+
+const FOREGROUND_LIMITS: CheckLimits = { timeoutMs: 10_000, maxReadingCount: 4 };
 /** Leaves time for the upload in a wake of about 10 seconds. */
-const WAKE_TIMEOUT_MS = 4000;
-const MAX_READINGS_PER_CHECK = 4;
+const WAKE_LIMITS: CheckLimits = { timeoutMs: 6000, maxReadingCount: 2 };
 const READING_DELAY_MS = MIN_READING_INTERVAL_MS * 1.5;
 
 type Dependencies = { queue: TrackingQueue; getState(): TrackingState };
@@ -20,8 +21,8 @@ type PositionChecker = {
   getCurrentReading(): Promise<LocationReading | null>;
   /** Takes readings until one agrees with the confirmed side. */
   checkLocation(): Promise<Side | "inconclusive">;
-  /** Takes one reading unless the side is settled. Location updates deliver any further ones. */
-  sampleInWake(): Promise<void>;
+  /** Does nothing while the side is settled. Android throttles updates too much to rely on them. */
+  checkLocationInWake(): Promise<void>;
 };
 
 export function createPositionChecker(
@@ -48,31 +49,38 @@ export function createPositionChecker(
     return new Promise((resolve) => clock.startTimer(READING_DELAY_MS, resolve));
   }
 
+  async function checkLocation({
+    timeoutMs,
+    maxReadingCount,
+  }: CheckLimits): Promise<Side | "inconclusive"> {
+    const deadlineMs = clock.getTimeMs() + timeoutMs;
+    const getRemainingMs = () => deadlineMs - clock.getTimeMs();
+    const zone = getEffectiveZone(getState());
+    if (zone === null || !canReadLocation(getState().locationAccess)) return "inconclusive";
+
+    for (let readingCount = 1; ; readingCount++) {
+      const reading = await requestReading(getRemainingMs());
+      if (reading === null) return "inconclusive";
+      await submitReading(reading);
+      const { side } = classifyReading(reading, zone, clock.getTimeMs());
+      const { presence } = getState();
+      if (side === presence.side && presence.pending === null) return side;
+      const canRetry = readingCount < maxReadingCount && getRemainingMs() > READING_DELAY_MS;
+      if (!canRetry) return "inconclusive";
+      await waitForNextFix();
+    }
+  }
+
   return {
     async getCurrentReading() {
-      const reading = await requestReading(FOREGROUND_TIMEOUT_MS);
+      const reading = await requestReading(FOREGROUND_LIMITS.timeoutMs);
       return reading && !isReadingStale(reading, clock.getTimeMs()) ? reading : null;
     },
-    async checkLocation() {
-      for (let readingCount = 0; readingCount < MAX_READINGS_PER_CHECK; readingCount++) {
-        if (readingCount > 0) await waitForNextFix();
-        const zone = getEffectiveZone(getState());
-        if (zone === null || !canReadLocation(getState().locationAccess)) break;
-        const reading = await requestReading(FOREGROUND_TIMEOUT_MS);
-        if (reading === null) break;
-        await submitReading(reading);
-        const { side } = classifyReading(reading, zone, clock.getTimeMs());
-        const { presence } = getState();
-        if (side === presence.side && presence.pending === null) return side;
-      }
-      return "inconclusive";
-    },
-    async sampleInWake() {
-      const { homeZone, locationAccess, presence } = getState();
+    checkLocation: () => checkLocation(FOREGROUND_LIMITS),
+    async checkLocationInWake() {
+      const { locationAccess, presence } = getState();
       const isSettled = presence.pending === null && doesSystemAgree(presence);
-      if (isSettled || homeZone === null || !canReadInBackground(locationAccess)) return;
-      const reading = await requestReading(WAKE_TIMEOUT_MS);
-      if (reading !== null) await submitReading(reading);
+      if (!isSettled && canReadInBackground(locationAccess)) await checkLocation(WAKE_LIMITS);
     },
   };
 }

@@ -66,10 +66,10 @@ export function createTrackingService(
     shield.invalidatePlan();
     if (wake.kind === "geofence") {
       await queue.submitLocationInputs([{ ...wake, receivedAtMs }]);
-      return position.sampleInWake();
+      return position.checkLocationInWake();
     }
     await queue.refreshState();
-    await position.sampleInWake();
+    await position.checkLocationInWake();
     await resyncGeofence();
   }
 
