@@ -1,3 +1,4 @@
+import type { SessionRecord } from "@unlatch/core/sessions/sessionRecord";
 import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
 import { beforeEach, describe, expect, test } from "vitest";
 import { createFakeBackend, type FakeBackend } from "../../support/fakeBackend";
@@ -22,7 +23,7 @@ beforeEach(async () => {
   phone = await startSessionsPhone(backend, user);
 });
 
-async function recordOffline(...sessions: (typeof SESSION)[]) {
+async function recordOffline(...sessions: SessionRecord[]) {
   await phone.setAirplaneMode(true);
   await phone.recordSessions(...sessions);
   phone.network.requests.length = 0;
@@ -118,6 +119,13 @@ describe("retrying", () => {
   test("a session in the future does not block another", async () => {
     await phone.recordSessions(createSession("2028-01-06T07:00:00Z", 45), SESSION);
     expect(user.listSessions()).toMatchObject([SESSION]);
+  });
+
+  test("deleting a session in the future empties the outbox", async () => {
+    const futureSession = createSession("2028-01-06T07:00:00Z", 45);
+    await phone.recordSessions(futureSession);
+    await phone.deleteSession(futureSession);
+    expect(phone.getSessionsState()).toMatchObject({ pendingCount: 0, refusedCount: 0 });
   });
 
   test("an end before the start, from a clock turned back, is uploaded as 0 minutes", async () => {

@@ -1,18 +1,31 @@
 import { ApiError } from "@/api/apiError";
 import type { ApiClient } from "@/api/client";
 import { postSessions } from "@/api/sessions";
-import { MAX_UPLOAD_BATCH_SIZE, type UploadResult } from "@unlatch/core/contract/sessions";
+import {
+  MAX_UPLOAD_BATCH_SIZE,
+  type SessionUpload,
+  type UploadResult,
+} from "@unlatch/core/contract/sessions";
 import type { SessionRecord } from "@unlatch/core/sessions/sessionRecord";
 import { FUTURE_SESSION_REASON } from "@unlatch/core/sessions/uploadBatch";
 import { toSessionUpload } from "@unlatch/core/sessions/wireFormat";
 import type { UploadOutcome } from "./outbox";
 import type { SessionRepository } from "./sessionRepository";
 
+/**
+ * A deletion is sent without its end. It is then refused as future only for its start, in which
+ * case the backend never stored the session and the deletion needs no retry.
+ */
+function toUpload(session: SessionRecord): SessionUpload {
+  return toSessionUpload(session.status === "discarded" ? { ...session, endMs: null } : session);
+}
+
 /** A session without an outcome stays pending. */
 function toOutcomes(batch: SessionRecord[], results: UploadResult[]): UploadOutcome[] {
   return batch.flatMap((session, index) => {
     const result = results[index];
-    if (!result || result.reason === FUTURE_SESSION_REASON) return [];
+    if (!result) return [];
+    if (result.reason === FUTURE_SESSION_REASON && session.status !== "discarded") return [];
     return { session, syncStatus: result.accepted ? "synced" : "refused" };
   });
 }
@@ -26,7 +39,7 @@ function findMalformedSession(batch: SessionRecord[], error: unknown): SessionRe
 
 async function uploadBatch(api: ApiClient, batch: SessionRecord[]): Promise<UploadOutcome[]> {
   try {
-    return toOutcomes(batch, await postSessions(api, batch.map(toSessionUpload)));
+    return toOutcomes(batch, await postSessions(api, batch.map(toUpload)));
   } catch (error) {
     const malformed = findMalformedSession(batch, error);
     if (!malformed) throw error;
