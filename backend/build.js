@@ -1,11 +1,12 @@
 import { build } from "esbuild";
 import { readFileSync } from "node:fs";
 
+const [outfile = "dist/main.js"] = process.argv.slice(2);
 const { dependencies } = JSON.parse(readFileSync("package.json", "utf8"));
 
 await build({
   entryPoints: ["src/main.ts"],
-  outfile: "dist/main.js",
+  outfile,
   bundle: true,
   platform: "node",
   target: "node20",

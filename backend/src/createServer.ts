@@ -5,7 +5,7 @@ import PgBoss from "pg-boss";
 import type { ServerContext, ServerServices } from "./common/context";
 import { sendErrorResponse } from "./common/errorHandler";
 import { NotFoundError } from "./common/errors";
-import { MAX_BODY_BYTES, rejectUnsafeInput } from "./common/inputGuard";
+import { ignoreEmptyBody, MAX_BODY_BYTES, rejectUnsafeInput } from "./common/inputGuard";
 import { LOG_SERIALIZERS } from "./common/logSerializers";
 import { declareBearerSecurity, registerOpenApi } from "./common/openApi";
 import { connectDatabase } from "./data/database";
@@ -54,6 +54,7 @@ export async function createServer(services: ServerServices): Promise<Server> {
   app.setNotFoundHandler(() => {
     throw new NotFoundError("unknown_route", "No such route.");
   });
+  app.addHook("onRequest", ignoreEmptyBody);
   app.addHook("preValidation", rejectUnsafeInput);
   await registerOpenApi(app);
 

@@ -8,7 +8,7 @@ import { createProductionServices } from "./productionServices";
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
 const listenSchema = z.object({
-  HOST: z.string().default("localhost"),
+  HOST: z.string().default("127.0.0.1"),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
 });
 
@@ -19,6 +19,8 @@ async function shutDown(app: FastifyInstance): Promise<void> {
     app.log.error(`Shutdown exceeded ${SHUTDOWN_TIMEOUT_MS} ms`);
     process.exit(1);
   }, SHUTDOWN_TIMEOUT_MS);
+  // A keep-alive connection that is busy now would hold the server open after its response.
+  setInterval(() => app.server.closeIdleConnections(), 100);
   await app.close();
   process.exit(0);
 }

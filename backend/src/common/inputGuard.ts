@@ -38,3 +38,9 @@ export async function rejectUnsafeInput({ params, query, body }: FastifyRequest)
   checkInput("querystring", query);
   checkInput("body", body);
 }
+
+/** Some HTTP clients send `Content-Type` without a body, which Fastify would fail to parse. */
+export async function ignoreEmptyBody({ headers }: FastifyRequest): Promise<void> {
+  const hasBody = Number(headers["content-length"]) > 0 || "transfer-encoding" in headers;
+  if (!hasBody) delete headers["content-type"];
+}
