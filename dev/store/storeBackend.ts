@@ -1,5 +1,5 @@
 import type { BuyResult, RestoreResult, StoreTransaction } from "@/ports/billing";
-import { ServiceUnavailableError } from "@unlatch/backend/common/errors";
+import { ConflictError } from "@unlatch/backend/common/errors";
 import { randomInt } from "node:crypto";
 import type { StoreSigner } from "./signer";
 import type { StoreAccount, StoreOutcome, StorePurchase } from "./storeAccount";
@@ -19,7 +19,7 @@ function generateTransactionId(): string {
 
 export function assertAvailable(account: StoreAccount): void {
   if (!account.isAvailable) {
-    throw new ServiceUnavailableError("store_unavailable", "The simulated store is unavailable.");
+    throw new ConflictError("store_unavailable", "The simulated store is unavailable.");
   }
 }
 
@@ -27,7 +27,7 @@ function consumeNextOutcome(account: StoreAccount): Exclude<StoreOutcome, "faile
   assertAvailable(account);
   const outcome = account.nextOutcome;
   account.nextOutcome = "purchased";
-  if (outcome === "failed") throw new ServiceUnavailableError("store_failed", "Simulated failure.");
+  if (outcome === "failed") throw new ConflictError("store_failed", "Simulated failure.");
   return outcome;
 }
 

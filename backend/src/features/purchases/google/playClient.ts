@@ -35,8 +35,8 @@ export type PlayClient = {
 type PlayResponse = { status: number; body: string };
 
 function isTokenRejection({ status, body }: PlayResponse): boolean {
-  // Any other 404 can come from a wrong package name, which must not discard a paid purchase.
-  if (status === 404) return body.includes("purchaseTokenNotFound");
+  // A wrong package name is the operator's to fix, and must not discard a paid purchase.
+  if (status === 404) return !body.includes("applicationNotFound");
   return status === 400 || status === 410;
 }
 
