@@ -15,6 +15,8 @@ export type AppStatus = "killed" | "headless" | "background" | "foreground";
 export type AppHost = {
   statusStore: StoreApi<{ status: AppStatus }>;
   isForeground(): boolean;
+  /** Returns ports that belong to no process, for inspecting what the app has stored. */
+  getSystemPorts(): Ports;
   /** Replaces any running process with one that runs `entryPoint` in the foreground. */
   launch<Result>(entryPoint: (ports: Ports) => Result): Result;
   /** Has no effect unless the process came from `launch`. */
@@ -86,6 +88,7 @@ export function createAppHost(
   return {
     statusStore,
     isForeground,
+    getSystemPorts: () => createPorts(lifecycle),
     kill,
     launch(entryPoint) {
       kill();

@@ -5,9 +5,9 @@ const METERS_PER_DEGREE = 111_195;
 export const HOME_POSITION: Coordinates = { lat: 37.76937, lng: -122.43391 };
 export const AWAY_DISTANCE_M = 400;
 
-/** Returns the point `distanceM` north of `HOME_POSITION`. */
-export function getPositionAtDistance(distanceM: number): Coordinates {
-  return { lat: HOME_POSITION.lat + distanceM / METERS_PER_DEGREE, lng: HOME_POSITION.lng };
+/** Returns the point `distanceM` north of `origin`. */
+export function getPositionAtDistance(distanceM: number, origin = HOME_POSITION): Coordinates {
+  return { lat: origin.lat + distanceM / METERS_PER_DEGREE, lng: origin.lng };
 }
 
 /** An equirectangular approximation, independent of the app's own formula. */

@@ -1,13 +1,14 @@
 import type { Wake } from "@/ports/lifecycle";
 import { createCredentialStore } from "@/services/auth/credentialStore";
 import { createRuntime, type Runtime } from "@/services/runtime";
+import { DEFAULT_APP_IDS, setUpAccount } from "../../dev/phone/accountSetup";
 import { ALLOW_ALL } from "../../dev/phone/permissions";
-import { AWAY_DISTANCE_M, getPositionAtDistance, HOME_POSITION } from "../../dev/phone/positions";
+import { AWAY_DISTANCE_M, getPositionAtDistance } from "../../dev/phone/positions";
 import { createSimulatedPhone, type PhoneOptions } from "../../dev/phone/simulatedPhone";
 import { createInjectAdapter } from "./injectAdapter";
 import type { TestServer } from "./testServer";
 
-export const SELECTED_APP_IDS = ["com.example.clips", "com.example.chirp", "com.example.snapfeed"];
+export const SELECTED_APP_IDS = DEFAULT_APP_IDS;
 
 export type TestPhone = ReturnType<typeof createTestPhone>;
 
@@ -68,13 +69,7 @@ export function createTestPhone(backend: Backend, options: Partial<PhoneOptions>
 
   /** Performs onboarding steps 2 to 4, with home at `HOME_POSITION`. No time passes. */
   async function finishSetup({ radiusM = 200 } = {}) {
-    const { userId, tracking } = getAccount();
-    await tracking.requestAuthorization();
-    phone.shield.selectApps(userId, SELECTED_APP_IDS);
-    await tracking.setAppCount(SELECTED_APP_IDS.length);
-    await tracking.requestLocationAccess();
-    await tracking.setHomeZone({ ...HOME_POSITION, radiusM });
-    await phone.permissions.requestPermission("notifications");
+    await setUpAccount(phone, getAccount(), radiusM);
     await waitUntilIdle();
   }
 

@@ -1,0 +1,10 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- Each branch loads code that crashes on the other platform, and background tasks must be defined synchronously. */
+import "@expo/metro-runtime";
+import { registerRootComponent } from "expo";
+import { Platform } from "react-native";
+
+if (Platform.OS === "web") {
+  registerRootComponent(require("./simulator/createSimulatorApp").createSimulatorApp());
+} else {
+  registerRootComponent(require("./createDeviceApp").createDeviceApp());
+}

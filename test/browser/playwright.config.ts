@@ -1,0 +1,22 @@
+import { defineConfig } from "@playwright/test";
+import { fileURLToPath } from "node:url";
+import { findChromium } from "./support/chromium";
+
+export default defineConfig({
+  testMatch: "*.spec.ts",
+  globalSetup: fileURLToPath(new URL("support/exportApp.ts", import.meta.url)),
+  fullyParallel: true,
+  // Each worker runs a browser, a backend and a pool of up to ten database connections.
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: "list",
+  use: {
+    viewport: { width: 1280, height: 892 },
+    locale: "en-US",
+    timezoneId: "UTC",
+    actionTimeout: 20_000,
+    screenshot: "only-on-failure",
+    launchOptions: { executablePath: findChromium() },
+  },
+});
