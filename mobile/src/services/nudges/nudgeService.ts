@@ -8,8 +8,8 @@ import { createNudgeNotification } from "./nudgeNotification";
 export type NudgeService = AccountService & {
   /** Shows each nudge that no push delivered, once, as a local notification. */
   showUndeliveredNudges(): Promise<void>;
-  /** Asks for notification permission if it is undetermined. Resolves to whether it is granted. */
-  enableNotifications(): Promise<boolean>;
+  /** Asks for notification permission if it is undetermined. */
+  enableNotifications(): Promise<void>;
 };
 
 export function createNudgeService({ api, ports, storage }: AccountContext): NudgeService {
@@ -45,9 +45,7 @@ export function createNudgeService({ api, ports, storage }: AccountContext): Nud
   return {
     showUndeliveredNudges,
     async enableNotifications() {
-      const isAllowed = await ports.notifications.requestPermission();
-      if (isAllowed) await registerPushToken();
-      return isAllowed;
+      if (await ports.notifications.requestPermission()) await registerPushToken();
     },
     async sync(trigger) {
       if (trigger === "locationWake") return;
