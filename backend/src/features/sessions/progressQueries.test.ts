@@ -97,7 +97,17 @@ describe("the live session of a silent phone", () => {
 
   test("ends and counts at 8 hours", async () => {
     server.clock.timeMs = live.startMs + MAX_SESSION_MS;
-    expect(await readProgress()).toMatchObject({ isTraining: false, totalXp: 145 });
+    const response = await user.sendRequest("GET", "/me");
+    expect(response.json()).toMatchObject({ isTraining: false, totalXp: 145 });
+  });
+
+  test("counts on a friend's board at 8 hours", async () => {
+    const friend = await server.addUser();
+    await friend.sendRequest("POST", "/friends/requests", { username: user.username });
+    await user.sendRequest("POST", "/friends/requests", { username: friend.username });
+    server.clock.timeMs = live.startMs + MAX_SESSION_MS;
+    const response = await friend.sendRequest("GET", "/board/week");
+    expect(response.json().entries[0]).toMatchObject({ userId: user.id, xp: 145 });
   });
 
   test("ends at its start plus 8 hours, however late that is noticed", async () => {

@@ -13,7 +13,7 @@ const monthSchema = z.array(scoredSessionSchema);
  * Scored sessions, discarded ones included, in one document per UTC month of their start. A
  * session's `day` is not the key, because the backend can correct it.
  */
-export type MonthDocuments = {
+type MonthDocuments = {
   readMonths(utcMonths: string[]): Promise<ScoredSession[]>;
   readAllMonths(): Promise<ScoredSession[]>;
   findSession(session: SessionRecord): Promise<ScoredSession | undefined>;
