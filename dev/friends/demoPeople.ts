@@ -57,7 +57,7 @@ export const DEMO_STRANGERS: DemoPerson[] = [
     displayName: "Leo Martin",
     characterId: "dash",
     phoneNumber: "+14155550132",
-    inviteCode: "GYMPAKS2",
+    inviteCode: "PUMP2345",
     routine: { dayCount: 20, durationMin: 70, restInterval: 2 },
   },
   {
