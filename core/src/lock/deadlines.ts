@@ -12,8 +12,10 @@ function getAwayExpiryMs({ presence, locationAccess }: TrackingState): number {
   return presence.provenAtMs + AWAY_PROOF_LIFETIME_MS;
 }
 
-function getSessionLimitMs({ liveSession }: TrackingState): number {
-  return liveSession ? liveSession.startMs + MAX_SESSION_MS : Infinity;
+function getSessionLimitMs({ liveSession, presence }: TrackingState): number {
+  // A pending return can date the end before the limit, so the limit waits for its outcome.
+  if (liveSession === null || presence.pending !== null) return Infinity;
+  return liveSession.startMs + MAX_SESSION_MS;
 }
 
 /** Returns the next time at which `state` changes without an input, or Infinity. */

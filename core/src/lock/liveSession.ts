@@ -1,4 +1,5 @@
 import { UNKNOWN_PRESENCE, type Presence } from "../presence/presenceState";
+import { MAX_SESSION_MS } from "../sessions/limits";
 import type { SessionRecord } from "../sessions/sessionRecord";
 import type { TrackingState } from "./trackingState";
 
@@ -11,13 +12,14 @@ export function startLiveSession(state: TrackingState, session: SessionRecord): 
   return queueSession({ ...state, liveSession: session }, session);
 }
 
-/** Does nothing without a live session. An `endMs` before the start gives a duration of zero. */
+/** Does nothing without a live session. Clamps the duration between zero and `MAX_SESSION_MS`. */
 export function endLiveSession(state: TrackingState, endMs: number): TrackingState {
   const { liveSession } = state;
   if (liveSession === null) return state;
+  const durationMs = Math.min(Math.max(endMs - liveSession.startMs, 0), MAX_SESSION_MS);
   return queueSession(
     { ...state, liveSession: null },
-    { ...liveSession, status: "ended", endMs: Math.max(endMs, liveSession.startMs) },
+    { ...liveSession, status: "ended", endMs: liveSession.startMs + durationMs },
   );
 }
 

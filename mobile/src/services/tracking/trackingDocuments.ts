@@ -26,6 +26,8 @@ const trackingDataSchema = z.object({
 });
 export type TrackingData = z.infer<typeof trackingDataSchema>;
 
+const lockHistorySchema = z.array(lockEntrySchema);
+
 export const INITIAL_TRACKING_DATA: TrackingData = {
   inbox: [],
   state: INITIAL_TRACKING_STATE,
@@ -47,7 +49,7 @@ export function createTrackingDocuments(storage: KeyValueStorage): TrackingDocum
     dataDocument: createStoredDocument(storage, { key: "tracking", schema: trackingDataSchema }),
     historyDocument: createStoredDocument(storage, {
       key: "lockHistory",
-      schema: z.array(lockEntrySchema),
+      schema: lockHistorySchema,
     }),
   };
 }
