@@ -1,0 +1,80 @@
+import { describe, expect, it } from "vitest";
+import { createLockedPhone, MINUTE_MS } from "./trackingPhone";
+
+describe("unreadable storage during a wake", () => {
+  it.each([/./, /tracking$/, /profile$/])("overwrites nothing when %s fails", async (keys) => {
+    const phone = await createLockedPhone();
+    phone.killApp();
+    const { storage, secureStorage } = phone.takeSnapshot();
+
+    phone.storage.setReadsFailing(keys);
+    await phone.stayAway(5 * MINUTE_MS);
+    expect(phone.takeSnapshot()).toMatchObject({ storage, secureStorage });
+
+    phone.storage.setReadsFailing(false);
+    await phone.reopenApp();
+    expect(phone.getAuthStatus()).toBe("signedIn");
+    expect(phone.isShielded()).toBe(false);
+  });
+
+  it("keeps the time of an exit when the process outlives the failure", async () => {
+    const phone = await createLockedPhone();
+    phone.killApp();
+    phone.storage.setReadsFailing(true);
+    await phone.openApp();
+    const exitMs = phone.getTimeMs();
+    await phone.stayAway(5 * MINUTE_MS);
+
+    phone.storage.setReadsFailing(false);
+    await phone.reopenApp();
+
+    expect(phone.getView().liveSession?.startMs).toBe(exitMs);
+  });
+
+  it("records the trip and signs nobody out when the token is unreadable", async () => {
+    const phone = await createLockedPhone();
+    phone.killApp();
+    phone.secureStorage.setReadsFailing(true);
+    await phone.stayAway(45 * MINUTE_MS);
+    await phone.stayHome(MINUTE_MS);
+
+    phone.secureStorage.setReadsFailing(false);
+    await phone.openApp();
+
+    expect(phone.getAuthStatus()).toBe("signedIn");
+    expect(phone.listUploadedSessions()).toMatchObject([{ durationMin: 45 }]);
+  });
+});
+
+describe("a reading that JSON cannot represent", () => {
+  it("leaves the stored state readable after a kill", async () => {
+    const phone = await createLockedPhone();
+    phone.killAfterWrites(1);
+    phone.location.injectReading({ lat: NaN });
+    await phone.waitUntilIdle();
+
+    await phone.openApp();
+
+    expect(phone.getView().lock.reason).toBe("atHome");
+  });
+});
+
+describe("a kill between two storage writes", () => {
+  const writeCounts = Array.from({ length: 16 }, (_, index) => index + 1);
+
+  it.each(writeCounts)("after write %i of each crossing keeps one session", async (writeCount) => {
+    const phone = await createLockedPhone();
+    phone.killApp();
+    const startMs = phone.getTimeMs();
+
+    const cancelKill = phone.killAfterWrites(writeCount);
+    await phone.stayAway(45 * MINUTE_MS);
+    cancelKill();
+    const cancelSecondKill = phone.killAfterWrites(writeCount);
+    await phone.stayHome(10 * MINUTE_MS);
+    cancelSecondKill();
+    await phone.openApp();
+
+    expect(phone.listUploadedSessions()).toMatchObject([{ startMs, durationMin: 45, xp: 70 }]);
+  });
+});
