@@ -6,7 +6,7 @@ import { inArray } from "drizzle-orm";
 import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 import { z } from "zod";
 import { ACTION_HANDLERS } from "./friendActions";
-import { FRIEND_ACTIONS, type SentPush } from "./friendControls";
+import { FRIEND_ACTIONS, type SentPush } from "./contract";
 import type { LocalPushGateway } from "./localPushGateway";
 
 type DevFriendOptions = { context: ServerContext; pushGateway: LocalPushGateway };

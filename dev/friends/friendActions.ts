@@ -8,7 +8,7 @@ import { users } from "@unlatch/backend/features/users/tables";
 import { millisecondsInMinute } from "date-fns/constants";
 import { and, eq, like } from "drizzle-orm";
 import { SIMULATED_FRIEND } from "./demoPeople";
-import type { FriendAction } from "./friendControls";
+import type { FriendAction } from "./contract";
 import { createSessionUpload, ensureDemoPerson, insertFriendship } from "./seedDemoFriends";
 
 // Backdating the start lets the session count without skipping time.

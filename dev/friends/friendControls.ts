@@ -1,12 +1,9 @@
 import type { Notifications } from "@/ports/notifications";
 import { createNudgeNotification } from "@/services/nudges/nudgeNotification";
 import type { NudgePayload } from "@unlatch/core/contract/pushGateway";
+import type { FriendAction, SentPush } from "./contract";
 
-export const FRIEND_ACTIONS = ["train", "nudge", "request"] as const;
-
-export type FriendAction = (typeof FRIEND_ACTIONS)[number];
-
-export type SentPush = { id: string; senderName: string; recipientName: string };
+export { FRIEND_ACTIONS, type FriendAction } from "./contract";
 
 /** The simulator's client of `devFriendRoutes`. Runs in a browser. */
 export type FriendControls = {
