@@ -1,4 +1,5 @@
-import { BrandMark } from "@/components/brand/BrandMark";
+import { Icon } from "@/components/common/Icon";
+import { blockingText } from "@/i18n/blocking";
 import type { ReactNode } from "react";
 import type { InstalledApp } from "../installedApps";
 import { AppIcon } from "./AppIcon";
@@ -9,10 +10,10 @@ export function OpenedApp({ app, isBlocked, onClose }: OpenedAppProps): ReactNod
   if (isBlocked) {
     return (
       <section aria-label="Shield" className="opened-app shield">
-        <BrandMark size={88} />
-        <h2>{app.name} is locked</h2>
-        <p className="muted">Leave home to train and it opens by itself.</p>
-        <button onClick={onClose}>Close</button>
+        <Icon name="lock-closed" size={72} tone="accent" />
+        <h2>{blockingText.shield.title}</h2>
+        <p className="muted">{blockingText.shield.message}</p>
+        <button onClick={onClose}>{blockingText.shield.closeButton}</button>
       </section>
     );
   }
