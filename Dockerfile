@@ -24,4 +24,5 @@ COPY backend/migrations backend/migrations
 USER node
 EXPOSE 3000
 HEALTHCHECK CMD ["node", "-e", "fetch(`http://127.0.0.1:${process.env.PORT}/health`).then((response) => process.exit(response.ok ? 0 : 1))"]
-CMD ["node", "backend/dist/main.js"]
+# Without these limits V8 sizes its heap by the memory of the host.
+CMD ["node", "--max-old-space-size=256", "--max-semi-space-size=8", "backend/dist/main.js"]

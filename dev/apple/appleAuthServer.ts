@@ -14,7 +14,7 @@ const IDENTITY_KEY_ID = "dev-identity-key";
 type IdentityClaims = JWTPayload & { sub: string };
 type FormRoute = { Body: Record<string, string | undefined> };
 
-export type AppleAuthServer = {
+type AppleAuthServer = {
   /** Apple's three endpoints, and `POST /authorize` in place of the phone's sign-in sheet. */
   routes: FastifyPluginAsync;
   /** Returns the production client for `routes`, which must be served at `baseUrl`. */
