@@ -17,6 +17,7 @@ import { boardRoutes } from "./features/board/routes";
 import { friendRoutes } from "./features/friends/routes";
 import { healthRoutes } from "./features/health/routes";
 import { nudgeRoutes } from "./features/nudges/routes";
+import { pageRoutes } from "./features/pages/routes";
 import { purchaseRoutes, storeNotificationRoutes } from "./features/purchases/routes";
 import { sessionRoutes } from "./features/sessions/routes";
 import { userRoutes } from "./features/users/routes";
@@ -26,7 +27,13 @@ const MIGRATIONS_DIRECTORY = fileURLToPath(new URL("../migrations", import.meta.
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
-const PUBLIC_ROUTES = [healthRoutes, authRoutes, appleAuthRoutes, storeNotificationRoutes];
+const PUBLIC_ROUTES = [
+  healthRoutes,
+  pageRoutes,
+  authRoutes,
+  appleAuthRoutes,
+  storeNotificationRoutes,
+];
 const AUTHENTICATED_ROUTES = [
   logoutRoutes,
   userRoutes,

@@ -15,9 +15,14 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 export function LiveSessionCard({ session }: { session: SessionView }): ReactNode {
+  const { tracking, sessions } = useAccount();
   const isFromThisDevice = useTracking().liveSession?.id === session.id;
-  const ending = useConfirmation(useAccount().tracking.endSession);
   const nowMs = useCurrentTimeMs(1000);
+  const ending = useConfirmation(() =>
+    isFromThisDevice
+      ? tracking.endSession()
+      : sessions.recordSession({ ...session, status: "ended", endMs: nowMs }),
+  );
   const wouldCount = getDurationMin({ ...session, endMs: nowMs }) >= MIN_COUNTED_MIN;
 
   return (
@@ -31,14 +36,12 @@ export function LiveSessionCard({ session }: { session: SessionView }): ReactNod
       <AppText variant="caption" tone="muted" isCentered>
         {isFromThisDevice ? sessionText.liveHint : sessionText.otherPhoneHint}
       </AppText>
-      {isFromThisDevice && (
-        <Button
-          variant="outline"
-          icon="stop"
-          label={sessionText.endSession}
-          onPress={ending.openDialog}
-        />
-      )}
+      <Button
+        variant="outline"
+        icon="stop"
+        label={sessionText.endSession}
+        onPress={ending.openDialog}
+      />
       <ConfirmDialog
         title={sessionText.endTitle}
         message={wouldCount ? sessionText.endMessage : sessionText.endTooShortMessage}
