@@ -5,19 +5,12 @@ import privacyManifest from "./privacy-manifest.json";
 const BACKGROUND_COLOR = "#0F172A";
 const ACCENT_COLOR = "#22D3EE";
 
-const bundleId = process.env.APP_BUNDLE_ID ?? "app.unlatch";
-const buildNumber = process.env.APP_BUILD_NUMBER ?? "1";
-const googleMapsKey = process.env.GOOGLE_MAPS_API_KEY;
-
 function assertHttpsApiUrl(apiUrl = ""): void {
   if (URL.canParse(apiUrl) && new URL(apiUrl).protocol === "https:") return;
   throw new Error(`A release build needs an HTTPS URL in EXPO_PUBLIC_API_URL, got "${apiUrl}"`);
 }
 
-// Expo CLI sets NODE_ENV to "production" whenever it exports or builds a release.
-if (process.env.NODE_ENV === "production") assertHttpsApiUrl(process.env.EXPO_PUBLIC_API_URL);
-
-const locationOptions = {
+const LOCATION_OPTIONS = {
   locationWhenInUsePermission:
     "Unlatch uses your location to set your home and to tell whether you are there. It stays on your phone.",
   locationAlwaysAndWhenInUsePermission:
@@ -30,66 +23,74 @@ const locationOptions = {
   isAndroidForegroundServiceEnabled: false,
 };
 
-const config: ExpoConfig = {
-  name: "Unlatch",
-  slug: "unlatch",
-  scheme: "unlatch",
-  version,
-  platforms: ["ios", "android"],
-  orientation: "portrait",
-  userInterfaceStyle: "dark",
-  backgroundColor: BACKGROUND_COLOR,
-  primaryColor: ACCENT_COLOR,
-  icon: "./assets/icon.png",
-  experiments: { reactCompiler: true },
-  extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
-  ios: {
-    bundleIdentifier: bundleId,
-    buildNumber,
-    appleTeamId: process.env.APPLE_TEAM_ID,
-    // The Screen Time extensions target iOS 18.
-    deploymentTarget: "18.0",
-    usesAppleSignIn: true,
-    config: { usesNonExemptEncryption: false },
-    privacyManifests: privacyManifest,
-  },
-  android: {
-    package: bundleId,
-    versionCode: Number(buildNumber),
-    allowBackup: false,
-    adaptiveIcon: {
-      foregroundImage: "./assets/adaptive-icon.png",
-      monochromeImage: "./assets/monochrome-icon.png",
-      backgroundColor: BACKGROUND_COLOR,
-    },
-    // expo-task-manager schedules persisted jobs, which crash without this permission.
-    permissions: ["android.permission.RECEIVE_BOOT_COMPLETED"],
-  },
-  plugins: [
-    // The app-shield module uses the usage events of Android 10.
-    ["expo-build-properties", { android: { minSdkVersion: 29 } }],
-    "expo-apple-authentication",
-    "expo-background-task",
-    [
-      "expo-contacts",
-      {
-        contactsPermission:
-          "Unlatch compares scrambled phone numbers to find friends who use it. Your contact list is not stored.",
-      },
-    ],
-    ["expo-location", locationOptions],
-    ["expo-notifications", { icon: "./assets/monochrome-icon.png", color: ACCENT_COLOR }],
-    ["expo-secure-store", { configureAndroidBackup: false, faceIDPermission: false }],
-    [
-      "expo-splash-screen",
-      { image: "./assets/splash-icon.png", imageWidth: 160, backgroundColor: BACKGROUND_COLOR },
-    ],
-    ["react-native-device-activity", { appGroup: `group.${bundleId}` }],
-    ["react-native-maps", { androidGoogleMapsApiKey: googleMapsKey }],
-    "./plugins/withDataExtractionRules",
-    "./plugins/withoutUnusedPermissions",
-    "./plugins/withSingleTopLaunchMode",
-  ],
-};
+// A function, because Expo CLI loads this module before it sets NODE_ENV and reads .env files.
+export default function createConfig(): ExpoConfig {
+  // Expo CLI sets NODE_ENV to "production" whenever it exports or builds a release.
+  if (process.env.NODE_ENV === "production") assertHttpsApiUrl(process.env.EXPO_PUBLIC_API_URL);
 
-export default config;
+  const bundleId = process.env.APP_BUNDLE_ID ?? "app.unlatch";
+  const buildNumber = process.env.APP_BUILD_NUMBER ?? "1";
+  const googleMapsKey = process.env.GOOGLE_MAPS_API_KEY;
+
+  return {
+    name: "Unlatch",
+    slug: "unlatch",
+    scheme: "unlatch",
+    version,
+    platforms: ["ios", "android"],
+    orientation: "portrait",
+    userInterfaceStyle: "dark",
+    backgroundColor: BACKGROUND_COLOR,
+    primaryColor: ACCENT_COLOR,
+    icon: "./assets/icon.png",
+    experiments: { reactCompiler: true },
+    extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
+    ios: {
+      bundleIdentifier: bundleId,
+      buildNumber,
+      appleTeamId: process.env.APPLE_TEAM_ID,
+      // The Screen Time extensions target iOS 18.
+      deploymentTarget: "18.0",
+      usesAppleSignIn: true,
+      config: { usesNonExemptEncryption: false },
+      privacyManifests: privacyManifest,
+    },
+    android: {
+      package: bundleId,
+      versionCode: Number(buildNumber),
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: "./assets/adaptive-icon.png",
+        monochromeImage: "./assets/monochrome-icon.png",
+        backgroundColor: BACKGROUND_COLOR,
+      },
+      // expo-task-manager schedules persisted jobs, which crash without this permission.
+      permissions: ["android.permission.RECEIVE_BOOT_COMPLETED"],
+    },
+    plugins: [
+      // The app-shield module uses the usage events of Android 10.
+      ["expo-build-properties", { android: { minSdkVersion: 29 } }],
+      "expo-apple-authentication",
+      "expo-background-task",
+      [
+        "expo-contacts",
+        {
+          contactsPermission:
+            "Unlatch compares scrambled phone numbers to find friends who use it. Your contact list is not stored.",
+        },
+      ],
+      ["expo-location", LOCATION_OPTIONS],
+      ["expo-notifications", { icon: "./assets/monochrome-icon.png", color: ACCENT_COLOR }],
+      ["expo-secure-store", { configureAndroidBackup: false, faceIDPermission: false }],
+      [
+        "expo-splash-screen",
+        { image: "./assets/splash-icon.png", imageWidth: 160, backgroundColor: BACKGROUND_COLOR },
+      ],
+      ["react-native-device-activity", { appGroup: `group.${bundleId}` }],
+      ["react-native-maps", { androidGoogleMapsApiKey: googleMapsKey }],
+      "./plugins/withDataExtractionRules",
+      "./plugins/withoutUnusedPermissions",
+      "./plugins/withSingleTopLaunchMode",
+    ],
+  };
+}
