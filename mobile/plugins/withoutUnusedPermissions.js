@@ -1,6 +1,7 @@
 const { AndroidConfig } = require("expo/config-plugins");
 
 const UNUSED_PERMISSIONS_BY_SOURCE = {
+  "@react-native-community/netinfo": ["android.permission.ACCESS_WIFI_STATE"],
   "expo-application": ["com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE"],
   "expo-contacts": ["android.permission.WRITE_CONTACTS"],
   "expo-file-system": [
