@@ -10,7 +10,7 @@ import { device } from "./device";
 import { appleSignIn } from "./ios/appleSignIn";
 import { AppleSignInButton } from "./ios/AppleSignInButton";
 import { IosAppPicker } from "./ios/IosAppPicker";
-import { createIosScreenTime } from "./ios/iosScreenTime";
+import { iosScreenTime } from "./ios/iosScreenTime";
 import { lifecycle } from "./lifecycle";
 import { location } from "./location";
 import { NativeHomeMap } from "./NativeHomeMap";
@@ -38,7 +38,7 @@ export function createPlatform({ apiUrl }: { apiUrl: string }): PlatformAdapters
       location,
       network: createNetwork(apiUrl),
       notifications: createNotifications(),
-      screenTime: isIos ? createIosScreenTime() : androidScreenTime,
+      screenTime: isIos ? iosScreenTime : androidScreenTime,
       secureStorage,
       storage,
       reportError,

@@ -13,6 +13,7 @@ import { saveShieldAppearance } from "./shieldAppearance";
 
 // One second in total, because a background wake lasts only about ten.
 const POLL_OPTIONS = { pollIntervalMs: 100, maxAttempts: 10 };
+const WAS_APPROVED_KEY = "unlatch.wasApproved";
 
 const { approved, denied, notDetermined } = DeviceActivity.AuthorizationStatus;
 
@@ -24,37 +25,38 @@ function toAuthorization(status: DeviceActivity.AuthorizationStatusType): Screen
   };
 }
 
-export function createIosScreenTime(): ScreenTime {
-  let launchPoll: Promise<unknown> | undefined;
-
-  return {
-    async getAuthorization() {
-      // The status can read notDetermined just after launch, so the first call polls it.
-      launchPoll ??= DeviceActivity.pollAuthorizationStatus(POLL_OPTIONS);
-      await launchPoll;
-      return toAuthorization(DeviceActivity.getAuthorizationStatus());
-    },
-    async requestAuthorization() {
-      try {
-        await DeviceActivity.requestAuthorization("individual");
-      } catch {
-        // "Don't Allow" rejects the request and can leave the status notDetermined.
-        return toAuthorization(denied);
-      }
-      return toAuthorization(await DeviceActivity.pollAuthorizationStatus(POLL_OPTIONS));
-    },
-    async applyPlan(userId, plan) {
-      const selectionId = getSelectionId(userId);
-      saveShieldAppearance();
-      // In this order, a scheduling failure cannot leave the apps unlocked without a re-lock.
-      if (plan.isShielded) shieldSelection(selectionId);
-      await replaceMonitors(createMonitors(plan, selectionId));
-      if (!plan.isShielded) liftShield();
-    },
-    getBlockedUsageMs: async () => null,
-    async deleteSelection(userId) {
-      clearSelection(getSelectionId(userId));
-      clearSelection(DRAFT_SELECTION_ID);
-    },
-  };
+/** Resolves at once unless the status reads notDetermined, as it can just after launch. */
+async function pollAuthorization(): Promise<ScreenTimeAuthorization> {
+  return toAuthorization(await DeviceActivity.pollAuthorizationStatus(POLL_OPTIONS));
 }
+
+export const iosScreenTime: ScreenTime = {
+  async getAuthorization() {
+    // Before the first approval notDetermined is the true status, so polling would only add delay.
+    if (DeviceActivity.userDefaultsGet(WAS_APPROVED_KEY)) return pollAuthorization();
+    return toAuthorization(DeviceActivity.getAuthorizationStatus());
+  },
+  async requestAuthorization() {
+    try {
+      await DeviceActivity.requestAuthorization("individual");
+    } catch {
+      // "Don't Allow" rejects the request and can leave the status notDetermined.
+      return toAuthorization(denied);
+    }
+    DeviceActivity.userDefaultsSet(WAS_APPROVED_KEY, true);
+    return pollAuthorization();
+  },
+  async applyPlan(userId, plan) {
+    const selectionId = getSelectionId(userId);
+    saveShieldAppearance();
+    // In this order, a scheduling failure cannot leave the apps unlocked without a re-lock.
+    if (plan.isShielded) shieldSelection(selectionId);
+    await replaceMonitors(createMonitors(plan, selectionId));
+    if (!plan.isShielded) liftShield();
+  },
+  getBlockedUsageMs: async () => null,
+  async deleteSelection(userId) {
+    clearSelection(getSelectionId(userId));
+    clearSelection(DRAFT_SELECTION_ID);
+  },
+};
