@@ -10,7 +10,7 @@ export const storeText = {
   proTagline: "Pay once. No subscription.",
   proBenefits: [
     { title: "Unlimited pauses", detail: "Pause the lock as often as you need, and for longer." },
-    { title: "Three more achievement tracks", detail: "Total hours, goal days and steady weeks." },
+    { title: "Three more achievement tracks", detail: "Hours, goal days and active weeks." },
     { title: "Your history counts", detail: "Badges you’ve already trained for unlock at once." },
   ],
   terms: "Each item is a one-time purchase, charged to your app store account.",
