@@ -29,6 +29,9 @@ export function createPositionChecker(
   { clock, location }: Ports,
   { queue, getState }: Dependencies,
 ): PositionChecker {
+  // A process start replays the side as a second wake. Both wakes share one check.
+  let activeWakeCheck: Promise<unknown> | null = null;
+
   /** Resolves to null on a timeout and on a rejection, which means that the phone has no fix. */
   function requestReading(timeoutMs: number): Promise<LocationReading | null> {
     return new Promise((resolve) => {
@@ -80,7 +83,11 @@ export function createPositionChecker(
     async checkLocationInWake() {
       const { locationAccess, presence } = getState();
       const isSettled = presence.pending === null && doesSystemAgree(presence);
-      if (!isSettled && canReadInBackground(locationAccess)) await checkLocation(WAKE_LIMITS);
+      if (isSettled || !canReadInBackground(locationAccess)) return;
+      activeWakeCheck ??= checkLocation(WAKE_LIMITS).finally(() => {
+        activeWakeCheck = null;
+      });
+      await activeWakeCheck;
     },
   };
 }
