@@ -3,10 +3,8 @@ import { createServer, type Server } from "@unlatch/backend/createServer";
 import { createSmtpMailer } from "@unlatch/backend/features/auth/smtpMailer";
 import Fastify from "fastify";
 import { createAppleAuthServer } from "../apple/appleAuthServer";
-import { seedDemoAccount } from "../demo/seedDemoAccount";
 import { devFriendRoutes } from "../friends/devFriendRoutes";
 import { createLocalPushGateway } from "../friends/localPushGateway";
-import { seedDemoFriends } from "../friends/seedDemoFriends";
 import { createDevStore } from "../store/devStore";
 import { loadDevClock, type DevClock } from "./devClock";
 import { devRoutes } from "./devRoutes";
@@ -25,7 +23,7 @@ type DevServerOptions = {
   storeStateFile?: string;
 };
 
-export type DevServer = Server & { clock: DevClock; seedDemoData(): Promise<string> };
+export type DevServer = Server & { clock: DevClock };
 
 /** Builds the real backend with stand-ins and the `/dev` routes. The caller starts listening. */
 export async function createDevServer(options: DevServerOptions): Promise<DevServer> {
@@ -54,12 +52,6 @@ export async function createDevServer(options: DevServerOptions): Promise<DevSer
     await Promise.all([mailbox.close(), appleListener.close()]);
   });
 
-  async function seedDemoData(): Promise<string> {
-    const userId = await seedDemoAccount(context, options.timezone);
-    await seedDemoFriends(context, userId);
-    return userId;
-  }
-
   app.register(cors, {
     origin: LOOPBACK_ORIGIN,
     methods: ["GET", "POST", "PUT", "PATCH", "DELETE"],
@@ -69,6 +61,6 @@ export async function createDevServer(options: DevServerOptions): Promise<DevSer
   app.register(apple.routes, { prefix: "/dev/apple" });
   app.register(store.routes);
   app.register(devFriendRoutes, { context, pushGateway });
-  app.register(devRoutes, { context, clock, mailbox, seedDemoData });
-  return { app, context, clock, seedDemoData };
+  app.register(devRoutes, { context, clock, mailbox, timezone: options.timezone });
+  return { app, context, clock };
 }

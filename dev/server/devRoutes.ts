@@ -7,6 +7,7 @@ import { eq } from "drizzle-orm";
 import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 import { z } from "zod";
 import { DEMO_ACCOUNT } from "../demo/demoAccount";
+import { seedDemoData } from "../demo/seedDemoData";
 import type { DevClock } from "./devClock";
 import type { Mailbox, MailboxMessage } from "./mailbox";
 
@@ -17,19 +18,18 @@ type DevRouteOptions = {
   context: ServerContext;
   clock: DevClock;
   mailbox: Mailbox;
-  /** Resolves to the demo account's id. */
-  seedDemoData(): Promise<string>;
+  timezone: string;
 };
 
 const skipSchema = z.object({ durationMs: z.int().positive() });
 const signInSchema = z.object({ username: usernameSchema });
 
 export const devRoutes: FastifyPluginAsyncZod<DevRouteOptions> = async (app, options) => {
-  const { context, clock, mailbox, seedDemoData } = options;
+  const { context, clock, mailbox, timezone } = options;
 
   async function findUserId(username: string): Promise<string> {
     // Seeding again restores a deleted demo account and fills the days since the last start.
-    if (username === DEMO_ACCOUNT.username) return seedDemoData();
+    if (username === DEMO_ACCOUNT.username) return seedDemoData(context, timezone);
     const [user] = await context.db.select().from(users).where(eq(users.username, username));
     if (!user) throw new NotFoundError("unknown_user", `No account is named “${username}”.`);
     return user.id;

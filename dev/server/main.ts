@@ -3,6 +3,7 @@ import { once } from "node:events";
 import { fileURLToPath } from "node:url";
 import { z } from "zod";
 import { ensureDatabase } from "../database/postgres";
+import { seedDemoData } from "../demo/seedDemoData";
 import { createDevServer } from "./createDevServer";
 import { spawnExpo } from "./expoProcess";
 
@@ -19,16 +20,17 @@ const settingsSchema = z.object({
 async function runDevServers(): Promise<number> {
   const settings = parseSettings(settingsSchema, process.env);
   const storeStateUrl = new URL(`../.cache/${settings.DEV_DATABASE_NAME}.json`, import.meta.url);
-  const { app, seedDemoData } = await createDevServer({
+  const timezone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+  const { app, context } = await createDevServer({
     databaseUrl: await ensureDatabase(settings.DEV_DATABASE_NAME),
-    timezone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    timezone,
     storeStateFile: fileURLToPath(storeStateUrl),
   });
   await app.listen({
     host: settings.DEV_LAN ? "0.0.0.0" : "localhost",
     port: settings.DEV_API_PORT,
   });
-  await seedDemoData();
+  await seedDemoData(context, timezone);
 
   const hostFlag = settings.DEV_LAN ? "--lan" : "--localhost";
   const expo = spawnExpo(

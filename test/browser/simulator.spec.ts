@@ -49,3 +49,12 @@ test("a code sent by SMTP appears in the mailbox", async ({ backend, phone }) =>
 
   expect(await phone.readCode(email)).toMatch(/^\d{6}$/);
 });
+
+test("a narrow window folds the simulator away", async ({ phone }) => {
+  await phone.page.setViewportSize({ width: 375, height: 667 });
+
+  await phone.signInAsDemo();
+
+  await expect(phone.app.getByText("Locked", { exact: true })).toBeInViewport();
+  await expect(phone.simulator.getByRole("button")).toHaveText(["Simulator"]);
+});

@@ -32,7 +32,7 @@ export function LocationCard(): ReactNode {
           action={() => phone.location.setPosition(getPositionAtDistance(AWAY_DISTANCE_M))}
         />
       </div>
-      <p className="muted">None of these should change the lock:</p>
+      <p className="muted">At home, none of these should unlock the apps:</p>
       <div className="button-row">
         <ActionButton
           label="Boundary drift"

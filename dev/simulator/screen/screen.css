@@ -10,6 +10,8 @@
 
 .system-layer {
   z-index: 1;
+  outline: 2px solid black;
+  outline-offset: -1px;
 }
 
 .status-bar {
