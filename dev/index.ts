@@ -4,7 +4,9 @@ import { registerRootComponent } from "expo";
 import { Platform } from "react-native";
 
 if (Platform.OS === "web") {
-  registerRootComponent(require("./simulator/createSimulatorApp").createSimulatorApp());
+  const simulator: typeof import("./simulator/createSimulatorApp") = require("./simulator/createSimulatorApp");
+  registerRootComponent(simulator.createSimulatorApp());
 } else {
-  registerRootComponent(require("./createDeviceApp").createDeviceApp());
+  const device: typeof import("./createDeviceApp") = require("./createDeviceApp");
+  registerRootComponent(device.createDeviceApp());
 }

@@ -2,11 +2,8 @@ import { createApp } from "@/createApp";
 import pLimit from "p-limit";
 import type { ComponentType } from "react";
 import { createStore, type StoreApi } from "zustand/vanilla";
-import {
-  createFriendControls,
-  type FriendControls,
-  type SentPush,
-} from "../friends/friendControls";
+import type { SentPush } from "../friends/contract";
+import { createFriendControls, type FriendControls } from "../friends/friendControls";
 import type { SimulatedPhone } from "../phone/simulatedPhone";
 import type { DevState } from "../server/devRoutes";
 import { createDevStoreClient, type StoreControls } from "../store/client";

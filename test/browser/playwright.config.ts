@@ -1,13 +1,10 @@
 import { defineConfig } from "@playwright/test";
 import { fileURLToPath } from "node:url";
-import "tsx";
 import { findChromium } from "./support/chromium";
 
 export default defineConfig({
   testMatch: "*.spec.ts",
   globalSetup: fileURLToPath(new URL("support/exportApp.ts", import.meta.url)),
-  // The dev backend imports from mobile/, a CommonJS package whose named exports need tsx to load.
-  build: { external: ["**/mobile/src/**"] },
   fullyParallel: true,
   // Each worker runs a browser, a backend and a pool of up to ten database connections.
   workers: 2,

@@ -1,7 +1,7 @@
 import { createCredentialStore } from "@/services/auth/credentialStore";
 import { useState, type ReactNode } from "react";
 import { SIMULATED_FRIEND } from "../../friends/demoPeople";
-import { FRIEND_ACTIONS, type FriendAction } from "../../friends/friendControls";
+import { FRIEND_ACTIONS, type FriendAction } from "../../friends/contract";
 import { useSimulator } from "../simulatorContext";
 import { ActionButton, PanelCard } from "./controls";
 
