@@ -97,6 +97,14 @@ describe("the board on the phone", () => {
     expect(getState().board?.entries[0]).toMatchObject({ userId: ben.id, xp: 70 });
   });
 
+  it("sends one request for simultaneous refreshes", async () => {
+    const { phone } = await signInWithFriend();
+    const { refreshBoard } = phone.getAccount().board;
+    phone.network.requests.length = 0;
+    await Promise.all([refreshBoard(), refreshBoard(), refreshBoard()]);
+    expect(phone.network.requests).toHaveLength(1);
+  });
+
   it("replaces an unreadable stored board", async () => {
     const { ada, phone, getState } = await signInWithFriend();
     phone.killApp();

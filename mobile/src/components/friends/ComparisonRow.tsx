@@ -51,9 +51,9 @@ export function ComparisonRow({
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
   values: { flexDirection: "row", alignItems: "center" },
-  value: { width: "35%" },
+  value: { flex: 1 },
   friendValue: { textAlign: "right" },
-  label: { flex: 1 },
+  label: { maxWidth: "40%" },
   bar: {
     flexDirection: "row",
     height: 6,

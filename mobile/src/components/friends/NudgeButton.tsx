@@ -38,7 +38,7 @@ export function NudgeButton({
           {nudgeText.trainingHint}
         </AppText>
       )}
-      {!isDisabled && <ErrorText message={errorMessage} />}
+      <ErrorText message={errorMessage} />
     </View>
   );
 }

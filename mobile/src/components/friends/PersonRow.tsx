@@ -25,7 +25,7 @@ export function PersonRow({ person, trailing, children, errorMessage }: PersonRo
           <AppText variant="bodyStrong" numberOfLines={2}>
             {person.displayName}
           </AppText>
-          <AppText variant="caption" tone="muted" numberOfLines={1}>
+          <AppText variant="caption" tone="muted">
             {friendsText.formatUsername(person.username)}
           </AppText>
         </View>

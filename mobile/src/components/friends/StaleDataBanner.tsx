@@ -4,12 +4,18 @@ import { commonText } from "@/i18n/common";
 import { friendsText } from "@/i18n/friends";
 import type { ReactNode } from "react";
 
-type StaleDataBannerProps = { isOnline: boolean; message?: string; onRetry: () => void };
+type StaleDataBannerProps = {
+  isOnline: boolean;
+  message?: string;
+  isRetrying: boolean;
+  onRetry: () => void;
+};
 
 /** Offers no retry offline, because reconnecting refreshes the data. */
 export function StaleDataBanner({
   isOnline,
   message = friendsText.staleHint,
+  isRetrying,
   onRetry,
 }: StaleDataBannerProps): ReactNode {
   return (
@@ -19,7 +25,13 @@ export function StaleDataBanner({
       message={message}
       action={
         isOnline && (
-          <Button variant="outline" isCompact label={commonText.tryAgain} onPress={onRetry} />
+          <Button
+            variant="outline"
+            isCompact
+            label={commonText.tryAgain}
+            isLoading={isRetrying}
+            onPress={onRetry}
+          />
         )
       }
     />

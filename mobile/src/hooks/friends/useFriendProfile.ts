@@ -19,7 +19,8 @@ export function useFriendProfile(userId: string): UseQueryResult<ReceivedFriendP
       ...(await getFriendProfile(api, userId)),
       receivedAtMs: clock.getTimeMs(),
     }),
-    refetchInterval: FRIEND_POLL_INTERVAL_MS,
+    refetchInterval: ({ state }) =>
+      isNotFriendError(state.error) ? false : FRIEND_POLL_INTERVAL_MS,
   });
 }
 

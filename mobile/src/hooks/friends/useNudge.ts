@@ -1,3 +1,4 @@
+import { ApiError } from "@/api/apiError";
 import { sendNudge } from "@/api/nudges";
 import { useAccount } from "@/context/accountContext";
 import { useRuntime } from "@/context/runtimeContext";
@@ -10,6 +11,9 @@ import type { ReceivedFriendProfile } from "./useFriendProfile";
 import { useRunInBackground } from "./useRunInBackground";
 
 const COUNTDOWN_INTERVAL_MS = 20_000;
+
+// The reloaded profile disables the button and says why, so these need no error message.
+const REFUSAL_CODES = ["nudge_cooldown", "friend_training"];
 
 type NudgeState = {
   /** The time until the next nudge is allowed, rounded up. */
@@ -44,10 +48,11 @@ export function useNudge(friend: ReceivedFriendProfile): NudgeState {
   const nowMs = useCurrentTimeMs(friend.nudgeCooldownMs > 0 ? COUNTDOWN_INTERVAL_MS : null);
   const elapsedMs = Math.max(0, nowMs - friend.receivedAtMs);
   const remainingMs = Math.max(0, friend.nudgeCooldownMs - elapsedMs);
+  const isRefusal = error instanceof ApiError && REFUSAL_CODES.includes(error.code);
   return {
     cooldownMin: Math.ceil(remainingMs / millisecondsInMinute),
     isPending,
-    errorMessage: error && getErrorMessage(error),
+    errorMessage: error && !isRefusal ? getErrorMessage(error) : null,
     onPress: () => mutate(),
   };
 }

@@ -51,6 +51,7 @@ export function BoardList({
             <StaleDataBanner
               isOnline={isOnline}
               message={lastUpdatedText}
+              isRetrying={refreshProps.refreshing}
               onRetry={refreshProps.onRefresh}
             />
           )}

@@ -7,6 +7,7 @@ import { addFriendText, friendsText } from "@/i18n/friends";
 import type { FriendList, Person } from "@unlatch/core/contract/friends";
 import { getRelationship } from "@unlatch/core/social/relationship";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
 type CandidateRowProps = { person: Person; friendList: FriendList | undefined };
 
@@ -15,7 +16,12 @@ export function CandidateRow({ person, friendList }: CandidateRowProps): ReactNo
   const { sendRequest } = useFriendActions();
   // A request that crosses an incoming one accepts it, so both buttons run the same action.
   const add = useAction(() => sendRequest({ username: person.username }));
-  const buttonProps = { isCompact: true, isLoading: add.isPending, onPress: add.run };
+  const buttonProps = {
+    isCompact: true,
+    isLoading: add.isPending,
+    onPress: add.run,
+    style: styles.button,
+  };
 
   const controls = {
     none: (
@@ -40,3 +46,5 @@ export function CandidateRow({ person, friendList }: CandidateRowProps): ReactNo
     <PersonRow person={person} trailing={controls[relationship]} errorMessage={add.errorMessage} />
   );
 }
+
+const styles = StyleSheet.create({ button: { minWidth: 68 } });

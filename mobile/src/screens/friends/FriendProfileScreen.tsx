@@ -48,7 +48,11 @@ export function FriendProfileScreen({
     return (
       <>
         {(query.isError || !isOnline) && (
-          <StaleDataBanner isOnline={isOnline} onRetry={() => void query.refetch()} />
+          <StaleDataBanner
+            isOnline={isOnline}
+            isRetrying={query.isFetching}
+            onRetry={() => void query.refetch()}
+          />
         )}
         <FriendDetails friend={query.data} onFriendshipEnded={navigation.goBack} />
       </>

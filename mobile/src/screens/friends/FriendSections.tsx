@@ -70,7 +70,11 @@ export function FriendSections({
         <View>
           {(hasRefreshFailed || !isOnline) && (
             <View style={styles.sectionEnd}>
-              <StaleDataBanner isOnline={isOnline} onRetry={refreshProps.onRefresh} />
+              <StaleDataBanner
+                isOnline={isOnline}
+                isRetrying={refreshProps.refreshing}
+                onRetry={refreshProps.onRefresh}
+              />
             </View>
           )}
           {hasShortcut && (

@@ -28,6 +28,7 @@ export function createBoardService({ api, ports, storage }: AccountContext): Boa
   const store = createStore<BoardState>(() => ({ board: null, hasRefreshFailed: false }));
   // Serial requests keep a slow, older response from replacing a newer one.
   const enqueue = pLimit(1);
+  let queuedRefresh: Promise<void> | null = null;
 
   // Not part of `load`, which runs in every wake and must not depend on the number of friends.
   async function readStoredBoard(): Promise<void> {
@@ -45,11 +46,14 @@ export function createBoardService({ api, ports, storage }: AccountContext): Boa
   }
 
   function refreshBoard(): Promise<void> {
-    return enqueue(async () => {
+    // Callers share a refresh that has not started, so a slow backend builds no backlog.
+    queuedRefresh ??= enqueue(async () => {
+      queuedRefresh = null;
       // The stored board is only a cache, so the download may replace an unreadable one.
       await readStoredBoard().catch(ports.reportError);
       await downloadBoard();
     });
+    return queuedRefresh;
   }
 
   return {
