@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
   field: { gap: spacing.sm },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   fill: { flex: 1 },
-  slider: { height: MIN_TOUCH_SIZE },
+  slider: { height: MIN_TOUCH_SIZE, userSelect: "none" },
 });

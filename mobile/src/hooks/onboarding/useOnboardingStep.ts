@@ -1,7 +1,9 @@
 import { useStoredValue, type StoredValue } from "@/hooks/common/useStoredValue";
 import { z } from "zod";
 
-const onboardingStepSchema = z.enum(["profile", "screenTime", "apps", "home"]);
+export const ONBOARDING_STEPS = ["profile", "screenTime", "apps", "home"] as const;
+
+const onboardingStepSchema = z.enum(ONBOARDING_STEPS);
 
 export type OnboardingStep = z.infer<typeof onboardingStepSchema>;
 

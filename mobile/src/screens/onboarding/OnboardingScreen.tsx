@@ -1,6 +1,10 @@
+import { useAccount } from "@/context/accountContext";
 import { useAction } from "@/hooks/common/useAction";
-import { useTracking } from "@/hooks/lock/useTracking";
-import { useOnboardingStep, type OnboardingStep } from "@/hooks/onboarding/useOnboardingStep";
+import {
+  ONBOARDING_STEPS,
+  useOnboardingStep,
+  type OnboardingStep,
+} from "@/hooks/onboarding/useOnboardingStep";
 import { useEffect, type ReactNode } from "react";
 import { BackHandler, Platform } from "react-native";
 import { AppsStep } from "./AppsStep";
@@ -16,31 +20,28 @@ const STEP_COMPONENTS = {
 };
 
 export function OnboardingScreen({ step }: { step: OnboardingStep }): ReactNode {
-  const { run: goToStep, errorMessage } = useAction(useOnboardingStep().saveValue);
-  // The system picker lists no apps without authorization.
-  const isAuthorized = useTracking().authorization.status === "approved";
-  const steps: OnboardingStep[] =
-    isAuthorized || step === "apps"
-      ? ["profile", "screenTime", "apps", "home"]
-      : ["profile", "screenTime", "home"];
-  const previousStep = steps[steps.indexOf(step) - 1] ?? null;
-  const nextStep = steps[steps.indexOf(step) + 1] ?? null;
+  const { tracking } = useAccount();
+  const { saveValue: saveStep } = useOnboardingStep();
+  const { run: moveStep, errorMessage } = useAction((offset: 1 | -1) => {
+    // The system picker lists no apps without authorization.
+    const isAuthorized = tracking.store.getState().authorization.status === "approved";
+    const steps = ONBOARDING_STEPS.filter(
+      (name) => name !== "apps" || name === step || isAuthorized,
+    );
+    return saveStep(steps[steps.indexOf(step) + offset] ?? null);
+  });
 
   useEffect(() => {
-    if (Platform.OS !== "android" || previousStep === null) return;
+    if (Platform.OS !== "android" || step === "profile") return;
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      goToStep(previousStep);
+      moveStep(-1);
       return true;
     });
     return () => subscription.remove();
-  }, [goToStep, previousStep]);
+  }, [moveStep, step]);
 
   const Step = STEP_COMPONENTS[step];
   return (
-    <Step
-      onNext={() => goToStep(nextStep)}
-      onBack={() => goToStep(previousStep)}
-      errorMessage={errorMessage}
-    />
+    <Step onNext={() => moveStep(1)} onBack={() => moveStep(-1)} errorMessage={errorMessage} />
   );
 }
