@@ -4,9 +4,11 @@ import { registerRootComponent } from "expo";
 import { Platform } from "react-native";
 
 if (Platform.OS === "web") {
-  const simulator: typeof import("./simulator/createSimulatorApp") = require("./simulator/createSimulatorApp");
-  registerRootComponent(simulator.createSimulatorApp());
+  const {
+    createSimulatorApp,
+  }: typeof import("./simulator/createSimulatorApp") = require("./simulator/createSimulatorApp");
+  registerRootComponent(createSimulatorApp());
 } else {
-  const device: typeof import("./createDeviceApp") = require("./createDeviceApp");
-  registerRootComponent(device.createDeviceApp());
+  const { createDeviceApp }: typeof import("./createDeviceApp") = require("./createDeviceApp");
+  registerRootComponent(createDeviceApp());
 }

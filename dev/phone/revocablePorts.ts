@@ -3,7 +3,7 @@ import type { Unsubscribe } from "@/ports/subscription";
 
 type AsyncMethods = Record<string, (...args: never[]) => Promise<unknown>>;
 
-export type RevocablePorts = {
+type RevocablePorts = {
   ports: Ports;
   /** Afterwards no call takes effect or settles, and no timer or listener is called. */
   revoke(): void;

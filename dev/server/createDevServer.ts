@@ -23,7 +23,7 @@ type DevServerOptions = {
   storeStateFile?: string;
 };
 
-export type DevServer = Server & { clock: DevClock };
+type DevServer = Server & { clock: DevClock };
 
 /** Builds the real backend with stand-ins and the `/dev` routes. The caller starts listening. */
 export async function createDevServer(options: DevServerOptions): Promise<DevServer> {
