@@ -32,10 +32,14 @@ export async function startSettlementWorker(
   client: PlayClient,
   { retryDelaySeconds }: GooglePlaySettings,
 ): Promise<PlayPurchaseRecorder> {
-  async function enqueueJob(purchaseToken: string): Promise<void> {
+  async function enqueueJob(
+    purchaseToken: string,
+    status: Purchase["status"] | "unverified",
+  ): Promise<void> {
     const options = {
-      // A job id derived from the token makes a second job for the same token a no-op.
-      id: hash("sha256", purchaseToken).slice(0, 32),
+      // A derived id makes a repeated request a no-op. It includes `status`, so that a job that
+      // ended on a rejected token does not suppress the one for a later, successful verification.
+      id: hash("sha256", `${status}:${purchaseToken}`).slice(0, 32),
       retryDelay: retryDelaySeconds,
       retryLimit: Math.ceil((RETRY_PERIOD_DAYS * secondsInDay) / retryDelaySeconds),
       retentionDays: RETRY_PERIOD_DAYS,
@@ -73,12 +77,12 @@ export async function startSettlementWorker(
 
   return async (purchaseToken, claim) => {
     const playPurchase = await client.getPurchase(purchaseToken).catch(async (error) => {
-      if (error instanceof StoreUnavailableError) await enqueueJob(purchaseToken);
+      if (error instanceof StoreUnavailableError) await enqueueJob(purchaseToken, "unverified");
       throw error;
     });
     const report = createPurchaseReport(purchaseToken, playPurchase);
     // Enqueued first, so that a crash cannot leave a granted purchase without a job.
-    if (!isSettled(playPurchase)) await enqueueJob(purchaseToken);
+    if (!isSettled(playPurchase)) await enqueueJob(purchaseToken, report.status);
     const purchase = await recordReport(db, report, claim);
     jobs.notifyWorker(workerId);
     return purchase;
