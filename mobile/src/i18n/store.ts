@@ -9,9 +9,9 @@ export const storeText = {
   products: "Products",
   proTagline: "Pay once. No subscription.",
   proBenefits: [
-    { title: "Unlimited pauses", detail: "Pause the lock as often as you need, and for longer." },
-    { title: "Three more achievement tracks", detail: "Hours, goal days and active weeks." },
-    { title: "Your history counts", detail: "Badges you’ve already trained for unlock at once." },
+    { title: "Unlimited pauses", detail: "No daily limit, and longer breaks." },
+    { title: "Three more badge tracks", detail: "Hours, goal days, active weeks." },
+    { title: "Your history counts", detail: "Past sessions earn badges too." },
   ],
   terms: "Each item is a one-time purchase, charged to your app store account.",
   owned: "Owned",
@@ -36,7 +36,7 @@ export const storeText = {
     restored: { title: "Purchases restored", formatMessage: formatProductNames },
     nothingToRestore: {
       title: "Nothing to restore",
-      message: "Check that this phone uses the store account you paid with.",
+      message: "Is this the store account you paid with?",
     },
     pending: {
       title: "Waiting for approval",
@@ -57,12 +57,12 @@ export const storeText = {
     },
     buyFailed: {
       title: "The purchase didn’t go through",
-      message: "Check your connection and payment method, then try again.",
+      message: "Check your connection and payment method.",
     },
     restoreFailed: { title: "Couldn’t restore", message: "Check your connection and try again." },
     storeUnavailable: {
       title: "The store is unavailable",
-      message: "Check your connection. What you own keeps working.",
+      message: "Anything you own keeps working.",
     },
   },
 };

@@ -13,6 +13,8 @@ import { StyleSheet, View } from "react-native";
 import { PackCharacters } from "./PackCharacters";
 import { ProBenefits } from "./ProBenefits";
 
+// The height of a chip, so that a card keeps its size when a chip replaces the price.
+const TITLE_ROW_HEIGHT = 28;
 const SELECTED_FILL = [applyOpacity(tones.amber, 0.18), applyOpacity(tones.amber, 0.02)] as const;
 
 type OfferCardProps = {
@@ -54,11 +56,13 @@ export function OfferCard({ offer, isSelected, isDisabled, onSelect }: OfferCard
         <LinearGradient colors={SELECTED_FILL} {...DIAGONAL} style={StyleSheet.absoluteFill} />
       )}
       <View style={styles.header}>
-        <Icon
-          name={isSelected ? "radio-button-on" : "radio-button-off"}
-          tone={isSelected ? "amber" : "muted"}
-          size={22}
-        />
+        <View style={styles.radio}>
+          <Icon
+            name={isSelected ? "radio-button-on" : "radio-button-off"}
+            tone={isSelected ? "amber" : "muted"}
+            size={22}
+          />
+        </View>
         <View style={styles.headerText}>
           <View style={styles.titleRow}>
             <AppText variant="heading">{PRODUCT_NAMES[offer.productId]}</AppText>
@@ -86,11 +90,13 @@ const styles = StyleSheet.create({
   },
   selectedCard: { borderColor: tones.amber },
   header: { flexDirection: "row", gap: spacing.sm },
+  radio: { height: TITLE_ROW_HEIGHT, justifyContent: "center" },
   headerText: { flex: 1 },
   titleRow: {
     flexDirection: "row",
     flexWrap: "wrap",
-    alignItems: "flex-start",
+    alignItems: "center",
+    minHeight: TITLE_ROW_HEIGHT,
     justifyContent: "space-between",
     columnGap: spacing.sm,
   },
