@@ -2,8 +2,10 @@ import { createPlayClient } from "@unlatch/backend/features/purchases/google/pla
 import { revokeVoidedPurchases } from "@unlatch/backend/features/purchases/google/voidedPurchases";
 import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 import { beforeAll, beforeEach, describe, expect, test, vi } from "vitest";
+import { EMPTY_BILLING } from "../../../dev/phone/billing";
 import { getOwnedProductIds, postProof, PRO, WILD_PACK } from "../../support/appStore";
 import { startGooglePlayServer, type GooglePlayServer } from "../../support/googlePlayServer";
+import { createTestPhone } from "../../support/testPhone";
 import { startTestServer, type TestServer, type TestUser } from "../../support/testServer";
 
 const JOB_TIMEOUT = { timeout: 30_000 };
@@ -92,6 +94,21 @@ describe("verification", () => {
     await vi.waitUntil(() => purchase.isAcknowledged, JOB_TIMEOUT);
 
     expect(await getOwnedProductIds(payer)).toEqual([PRO]);
+  });
+
+  test("a phone posts a pending token at launch and leaves it unfinished", async () => {
+    const { token } = google.addPurchase({ state: "PENDING" });
+    const listTransactions = async () => [
+      { store: "google" as const, productId: PRO, transactionId: token, proof: token },
+    ];
+    const phone = createTestPhone(server, { billing: { ...EMPTY_BILLING, listTransactions } });
+
+    await phone.signIn(payer);
+
+    expect(phone.getAccount().purchases.store.getState()[PRO]).toMatchObject({
+      pendingSinceMs: server.clock.timeMs,
+      finishedTransactionIds: [],
+    });
   });
 
   test("treats an unknown package name as retryable", async () => {
