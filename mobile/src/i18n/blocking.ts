@@ -15,6 +15,7 @@ export const blockingText = {
   },
   nudgeChannelName: "Nudges from friends",
   picker: {
+    title: "Apps to lock",
     heading: "Choose what stays locked at home",
     privacyNote: "Your choice never leaves this phone.",
     nothingPicked: "Nothing picked yet",

@@ -1,6 +1,7 @@
 import { ErrorState } from "@/components/common/ErrorState";
 import { LoadingState } from "@/components/common/LoadingState";
 import { SCREEN_PADDING } from "@/components/common/Screen";
+import { ScreenHeader } from "@/components/common/ScreenHeader";
 import { blockingText } from "@/i18n/blocking";
 import { commonText } from "@/i18n/common";
 import type { AppPickerProps } from "@/ports/screenTime";
@@ -61,6 +62,7 @@ export function AndroidAppPicker({
 
   return (
     <View style={styles.fill}>
+      <ScreenHeader title={pickerText.title} />
       {appsQuery.data ? (
         <InstalledAppList
           apps={appsQuery.data.apps}

@@ -1,6 +1,7 @@
 import { Button } from "@/components/common/Button";
 import { EmptyState } from "@/components/common/EmptyState";
 import { SCREEN_PADDING } from "@/components/common/Screen";
+import { ScreenHeader } from "@/components/common/ScreenHeader";
 import { blockingText } from "@/i18n/blocking";
 import { commonText } from "@/i18n/common";
 import type { AppPickerProps } from "@/ports/screenTime";
@@ -52,6 +53,7 @@ export function IosAppPicker({
 
   return (
     <View style={styles.picker}>
+      <ScreenHeader title={pickerText.title} />
       <DeviceActivitySelectionSheetViewPersisted
         key={sheetKey}
         familyActivitySelectionId={draftId}
