@@ -1,17 +1,13 @@
 import { expect, jest, test } from "@jest/globals";
-import { render, screen } from "@testing-library/react-native";
-import { AppRegistry } from "react-native";
-import { loadEntryPoint } from "./support/appProcess";
+import { renderAsync, screen } from "@testing-library/react-native";
+import { loadRootComponent } from "./support/appProcess";
 
-test("the production entry registers a root component that renders the first screen", async () => {
+test("a new install starts from the production entry and offers sign-in", async () => {
   const consoleError = jest.spyOn(console, "error");
-  const registerComponent = jest.spyOn(AppRegistry, "registerComponent");
+  const RootComponent = loadRootComponent();
 
-  loadEntryPoint();
-  const [, getRootComponent] = registerComponent.mock.lastCall!;
-  const RootComponent = getRootComponent();
-  render(<RootComponent />);
+  await renderAsync(<RootComponent />);
 
-  expect(await screen.findAllByRole("button")).not.toHaveLength(0);
+  expect(await screen.findAllByRole("button", { name: /sign in|email/i })).not.toHaveLength(0);
   expect(consoleError).not.toHaveBeenCalled();
 });

@@ -1,12 +1,22 @@
 import { jest } from "@jest/globals";
+import type { ComponentType } from "react";
+import { AppRegistry } from "react-native";
 import { emitNativeEvent, installExpoModules } from "./expoModules";
 import { taskManagerModule } from "./fakeLocation";
 
 const WAKE_DURATION_MS = 10_000;
 const TIMER_STEP_MS = 100;
 
-export function loadEntryPoint(): void {
+function loadEntryPoint(): void {
   jest.requireActual("../../../mobile/index");
+}
+
+/** Loads the production entry and returns the component that it registers. */
+export function loadRootComponent(): ComponentType {
+  const registerComponent = jest.spyOn(AppRegistry, "registerComponent");
+  loadEntryPoint();
+  const [, getRootComponent] = registerComponent.mock.lastCall!;
+  return getRootComponent();
 }
 
 async function waitForTaskToFinish(taskName: string): Promise<void> {

@@ -4,14 +4,16 @@ import { createStoreBilling } from "@/platform/billing";
 import { createCredentialStore } from "@/services/auth/credentialStore";
 import { createOutbox } from "@/services/sessions/outbox";
 import { createAccountStorage } from "@/services/storage/accountStorage";
+import { createStoredDocument } from "@/services/storage/storedDocument";
 import { createTrackingDocuments } from "@/services/tracking/trackingDocuments";
+import { jest } from "@jest/globals";
+import { profileSchema } from "@unlatch/core/contract/users";
 import { INITIAL_TRACKING_STATE } from "@unlatch/core/lock/trackingState";
 import { UNKNOWN_PRESENCE } from "@unlatch/core/presence/presenceState";
 import { Platform } from "react-native";
 import { appShieldState, listCoveredApps } from "./fakeAppShield";
 import { deviceActivityState, runMonitorCallback } from "./fakeDeviceActivity";
-import { API_URL, HOME_ZONE, SELECTED_APPS, START_MS, USER_ID } from "./fixtures";
-import { jest } from "@jest/globals";
+import { API_URL, HOME_ZONE, PROFILE, SELECTED_APPS, START_MS, USER_ID } from "./fixtures";
 
 const ports = { ...createPlatform({ apiUrl: API_URL }).ports, billing: createStoreBilling() };
 const accountStorage = createAccountStorage(ports.storage, USER_ID);
@@ -21,6 +23,9 @@ export async function seedLockedPhone(): Promise<void> {
   const { activeAccount, storedToken } = createCredentialStore(ports);
   await activeAccount.write({ userId: USER_ID, isTokenExpired: false });
   await storedToken.write({ userId: USER_ID, token: "session-token" });
+  await createStoredDocument(accountStorage, { key: "profile", schema: profileSchema }).write(
+    PROFILE,
+  );
   await createTrackingDocuments(accountStorage).dataDocument.write({
     inbox: [],
     authorization: { status: "approved", missingPermissions: [] },
