@@ -2,7 +2,7 @@ import { BRAND_MARK } from "@/config/brandMark";
 import { gradients, tones } from "@/config/theme";
 import { chromium } from "@playwright/test";
 import { join } from "node:path";
-import which from "which";
+import { findChromium } from "../test/browser/support/chromium";
 
 const ICON_SIZE = 1024;
 const ASSETS_DIRECTORY = join(import.meta.dirname, "../mobile/assets");
@@ -38,7 +38,7 @@ function buildIconHtml({
   </body>`;
 }
 
-const browser = await chromium.launch({ executablePath: which.sync("chromium") });
+const browser = await chromium.launch({ executablePath: findChromium() });
 const page = await browser.newPage({ viewport: { width: ICON_SIZE, height: ICON_SIZE } });
 for (const variant of ICON_VARIANTS) {
   await page.setContent(buildIconHtml(variant));

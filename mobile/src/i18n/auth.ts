@@ -1,6 +1,6 @@
 export const authText = {
   appName: "Unlatch",
-  tagline: "Leave home to train. Get your apps back.",
+  tagline: "Leave home to train.\nGet your apps back.",
   benefits: {
     lock: { title: "Locked on the sofa", detail: "Distracting apps stay shut at home." },
     unlock: { title: "Open at the gym", detail: "They unlock as you head out." },
@@ -35,11 +35,13 @@ export const authText = {
   expired: {
     title: "Please sign in again",
     message: "Your lock still works, and new sessions are saved on this phone until you do.",
-    erase: "Stop locking and erase this phone’s data",
-    eraseTitle: "Erase this phone’s data?",
-    eraseMessage:
+  },
+  erase: "Stop locking and erase this phone’s data",
+  eraseDialog: {
+    title: "Erase this phone’s data?",
+    message:
       "Your apps unlock. Your home zone, your app choices and any sessions not yet synced are deleted from this phone.",
-    eraseConfirm: "Erase data",
+    confirmLabel: "Erase data",
   },
   loadingAccount: "Loading your account",
   accountLoadFailed: "Couldn’t load your account",

@@ -6,7 +6,7 @@ export const homeText = {
   offline: "Offline",
   formatPending: (sessionCount: number): string =>
     `${formatCount(sessionCount, "session")} saved on this phone`,
-  pendingMessage: "Your totals include it all. Syncing resumes when you’re online.",
+  pendingMessage: "Your XP and streak are up to date. Syncing resumes when you’re online.",
   formatRefused: (sessionCount: number): string =>
     `${formatCount(sessionCount, "session")} couldn’t be synced`,
   refusedMessage: "Open its day in the calendar to see why, or to delete it.",

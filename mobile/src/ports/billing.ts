@@ -23,7 +23,7 @@ export type Billing = {
   buy(productId: string, userId: string): Promise<BuyResult>;
   /** Can prompt for the store password, so only the Restore button calls it. */
   restore(): Promise<RestoreResult>;
-  /** Lists owned and unfinished transactions without a prompt. */
+  /** Lists owned and unfinished transactions, and Google's pending ones, without a prompt. */
   listTransactions(): Promise<StoreTransaction[]>;
   finishTransaction(transaction: StoreTransaction): Promise<void>;
   /** Calls `listener` when transactions change outside a `buy` call. */

@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: "center",
     gap: 2,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 0,
     paddingVertical: spacing.md,
   },
 });

@@ -23,7 +23,7 @@ export function GoalCard({
         <AppText variant="label" tone="muted">
           {homeText.dailyGoal}
         </AppText>
-        <AppText variant="title">{getHeadline(ringProps)}</AppText>
+        <AppText variant="heading">{getHeadline(ringProps)}</AppText>
         <AppText variant="caption" tone="muted">
           {ringProps.provisionalMin > 0
             ? homeText.provisionalHint

@@ -20,7 +20,7 @@ type OnboardingFrameProps = {
   intro: string;
   children: ReactNode;
   primaryButton: ComponentProps<typeof Button>;
-  skipButton?: ComponentProps<typeof Button>;
+  secondaryButton?: ComponentProps<typeof Button>;
   errorMessage?: string | null;
   onBack?: () => void;
 };
@@ -32,7 +32,7 @@ export function OnboardingFrame({
   intro,
   children,
   primaryButton,
-  skipButton,
+  secondaryButton,
   errorMessage,
   onBack,
 }: OnboardingFrameProps): ReactNode {
@@ -40,7 +40,6 @@ export function OnboardingFrame({
   const footer = (
     <>
       <ErrorText message={errorMessage} />
-      {skipButton && <Button variant="link" isCompact {...skipButton} />}
       <View style={styles.row}>
         {onBack && <Button variant="outline" label={commonText.back} onPress={onBack} />}
         <Button {...primaryButton} style={styles.fill} />
@@ -64,6 +63,9 @@ export function OnboardingFrame({
       </View>
       <AppText tone="muted">{intro}</AppText>
       {children}
+      {secondaryButton && (
+        <Button variant="link" isCompact {...secondaryButton} style={styles.secondaryButton} />
+      )}
     </Screen>
   );
 }
@@ -72,4 +74,5 @@ const styles = StyleSheet.create({
   progress: { gap: spacing.sm, paddingTop: spacing.md },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   fill: { flex: 1 },
+  secondaryButton: { marginTop: "auto" },
 });

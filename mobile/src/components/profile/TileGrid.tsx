@@ -15,6 +15,12 @@ export function TileGrid({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", gap: 0, padding: spacing.xs },
+  grid: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    gap: 0,
+    padding: spacing.xs,
+  },
   cell: { width: "33.3%", paddingHorizontal: spacing.xs, paddingVertical: 10 },
 });

@@ -8,7 +8,9 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Path, Text } from "react-native-svg";
 
 const RING_DISTANCES_M = [100, 250, 500, 1000, 1500];
+// Outside this range a label would overlap the pin or the edge.
 const MIN_LABELLED_RING_RADIUS = 30;
+const MAX_LABELLED_RING_RADIUS = 112;
 
 /** Returns the distances east (`x`) and south (`y`) from `origin` to `target`. */
 function getOffsetM(origin: Coordinates, target: Coordinates): { x: number; y: number } {
@@ -44,7 +46,7 @@ export function DrawnZoneMap({ center, radiusM, position }: HomeMapProps): React
               strokeWidth={0.6}
               strokeDasharray="2 4"
             />
-            {radius >= MIN_LABELLED_RING_RADIUS && (
+            {radius >= MIN_LABELLED_RING_RADIUS && radius <= MAX_LABELLED_RING_RADIUS && (
               <Text
                 x={radius + 3}
                 y={-4}

@@ -51,5 +51,5 @@ export function ZoneCard({
 }
 
 const styles = StyleSheet.create({
-  map: { aspectRatio: 1.5, borderRadius: radii.tile, overflow: "hidden" },
+  map: { aspectRatio: 1.6, borderRadius: radii.tile, overflow: "hidden" },
 });

@@ -2,24 +2,22 @@ import { BenefitsCard } from "@/components/auth/BenefitsCard";
 import { WelcomeHero } from "@/components/auth/WelcomeHero";
 import { Banner } from "@/components/common/Banner";
 import { Button } from "@/components/common/Button";
-import { ConfirmDialog } from "@/components/common/ConfirmDialog";
 import { ErrorText } from "@/components/common/ErrorText";
 import { Screen } from "@/components/common/Screen";
 import { useRuntime } from "@/context/runtimeContext";
 import { useAction } from "@/hooks/common/useAction";
-import { useConfirmation } from "@/hooks/common/useConfirmation";
 import { useOpenPrivacyPolicy } from "@/hooks/common/useOpenPrivacyPolicy";
 import { authText } from "@/i18n/auth";
 import { commonText } from "@/i18n/common";
 import type { AuthScreenProps } from "@/navigation/routes";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
+import { EraseDataButton } from "./EraseDataButton";
 
 export function WelcomeScreen({ navigation }: AuthScreenProps<"Welcome">): ReactNode {
   const { auth, ports, views } = useRuntime();
   const isTokenExpired = useStore(auth.store, (state) => state.status === "tokenExpired");
   const appleSignIn = useAction(auth.signInWithApple);
-  const erasure = useConfirmation(auth.eraseDeviceData);
   const openPrivacyPolicy = useOpenPrivacyPolicy();
 
   const footer = (
@@ -46,14 +44,7 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<"Welcome">): React
           icon="key-outline"
           title={authText.expired.title}
           message={authText.expired.message}
-          action={
-            <Button
-              variant="dangerOutline"
-              isCompact
-              label={authText.expired.erase}
-              onPress={erasure.openDialog}
-            />
-          }
+          action={<EraseDataButton />}
         />
       ) : (
         <BenefitsCard />
@@ -63,12 +54,6 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<"Welcome">): React
         isCompact
         label={commonText.privacyPolicy}
         onPress={openPrivacyPolicy}
-      />
-      <ConfirmDialog
-        title={authText.expired.eraseTitle}
-        message={authText.expired.eraseMessage}
-        confirmLabel={authText.expired.eraseConfirm}
-        {...erasure.dialogProps}
       />
     </Screen>
   );

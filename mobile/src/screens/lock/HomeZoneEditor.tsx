@@ -29,13 +29,6 @@ export function HomeZoneEditor({ draft }: { draft: HomeZoneDraft }): ReactNode {
           icon="navigate-outline"
           title={zoneText.disclosureTitle}
           hint={zoneText.disclosure}
-          action={
-            <Button
-              label={zoneText.allowLocation}
-              isLoading={fix.isPending}
-              onPress={() => fix.run("locationDenied")}
-            />
-          }
         />
       )}
       {listLocationProblems(locationAccess).map((problem) => (

@@ -7,6 +7,7 @@ import { Sheet } from "@/components/common/Sheet";
 import { spacing } from "@/config/theme";
 import { useAccount } from "@/context/accountContext";
 import { useAction } from "@/hooks/common/useAction";
+import { useCloseScreen } from "@/hooks/common/useCloseScreen";
 import { useTracking } from "@/hooks/lock/useTracking";
 import { useProfile } from "@/hooks/profile/useProfile";
 import { lockText } from "@/i18n/lock";
@@ -19,12 +20,13 @@ import { StyleSheet, View } from "react-native";
 const text = lockText.pause;
 
 export function PauseScreen({ navigation }: MainScreenProps<"Pause">): ReactNode {
+  const closeScreen = useCloseScreen();
   const { tracking } = useAccount();
   const { lock, pauseOptionsMin } = useTracking();
   const { pro } = useProfile();
   const pause = useAction(async (durationMin: number) => {
     const result = await tracking.startPause(durationMin);
-    if (result === "started") navigation.goBack();
+    if (result === "started") closeScreen();
     return result;
   });
 

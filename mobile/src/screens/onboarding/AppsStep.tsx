@@ -24,7 +24,7 @@ export function AppsStep({ onNext, onBack, errorMessage }: StepProps): ReactNode
           ? { label: onboardingText.next, onPress: onNext }
           : { label: lockText.apps.choose, onPress: openPicker }
       }
-      skipButton={hasApps ? undefined : { label: onboardingText.skip, onPress: onNext }}
+      secondaryButton={hasApps ? undefined : { label: onboardingText.skip, onPress: onNext }}
       onBack={onBack}
     >
       <AppSelectionCard appCount={appCount} onEdit={openPicker} />

@@ -1,8 +1,7 @@
 import { OnboardingFrame } from "@/components/onboarding/OnboardingFrame";
-import { useAction } from "@/hooks/common/useAction";
+import { useHomeZoneButton } from "@/hooks/lock/useHomeZoneButton";
 import { useHomeZoneDraft } from "@/hooks/lock/useHomeZoneDraft";
 import { useTracking } from "@/hooks/lock/useTracking";
-import { commonText } from "@/i18n/common";
 import { onboardingText } from "@/i18n/onboarding";
 import { HomeZoneEditor } from "@/screens/lock/HomeZoneEditor";
 import type { ReactNode } from "react";
@@ -13,7 +12,7 @@ const text = onboardingText.home;
 export function HomeStep({ onNext, onBack, errorMessage }: StepProps): ReactNode {
   const draft = useHomeZoneDraft();
   const isLocationDenied = useTracking().locationAccess.permission === "denied";
-  const save = useAction(() => draft.saveZone().then(onNext));
+  const { buttonProps, errorMessage: zoneErrorMessage } = useHomeZoneButton(draft, onNext);
 
   return (
     <OnboardingFrame
@@ -21,17 +20,11 @@ export function HomeStep({ onNext, onBack, errorMessage }: StepProps): ReactNode
       icon="home-outline"
       title={text.title}
       intro={text.intro}
-      errorMessage={save.errorMessage ?? errorMessage}
-      primaryButton={{
-        label: commonText.save,
-        isDisabled: draft.center === null,
-        isLoading: save.isPending,
-        onPress: save.run,
-      }}
-      skipButton={{
-        label: isLocationDenied ? text.finishWithoutLocation : text.notAtHome,
-        onPress: onNext,
-      }}
+      errorMessage={zoneErrorMessage ?? errorMessage}
+      primaryButton={
+        isLocationDenied ? { label: text.finishWithoutLocation, onPress: onNext } : buttonProps
+      }
+      secondaryButton={isLocationDenied ? undefined : { label: text.notAtHome, onPress: onNext }}
       onBack={onBack}
     >
       <HomeZoneEditor draft={draft} />

@@ -1,4 +1,3 @@
-import { Button } from "@/components/common/Button";
 import { FormField } from "@/components/common/FormField";
 import { OnboardingFrame } from "@/components/onboarding/OnboardingFrame";
 import { StarterPicker } from "@/components/onboarding/StarterPicker";
@@ -53,6 +52,11 @@ export function ProfileStep({ onNext, errorMessage }: StepProps): ReactNode {
       title={text.title}
       intro={text.intro}
       errorMessage={form.errorMessage ?? errorMessage ?? signOut.errorMessage}
+      secondaryButton={{
+        label: authText.signOut,
+        isLoading: signOut.isPending,
+        onPress: signOut.run,
+      }}
       primaryButton={{
         label: onboardingText.next,
         isLoading: form.isSubmitting,
@@ -83,13 +87,6 @@ export function ProfileStep({ onNext, errorMessage }: StepProps): ReactNode {
         control={form.control}
         name="characterId"
         render={({ field }) => <StarterPicker selectedId={field.value} onSelect={field.onChange} />}
-      />
-      <Button
-        variant="link"
-        isCompact
-        label={authText.signOut}
-        isLoading={signOut.isPending}
-        onPress={signOut.run}
       />
     </OnboardingFrame>
   );

@@ -40,9 +40,16 @@ export function ScreenTimeStep({ onNext, onBack, errorMessage }: StepProps): Rea
       intro={text.intro}
       errorMessage={request.errorMessage ?? errorMessage}
       primaryButton={primaryButton}
-      skipButton={nextPermission && { label: text.skip, onPress: onNext }}
+      secondaryButton={nextPermission && { label: text.skip, onPress: onNext }}
       onBack={onBack}
     >
+      {wasRefused && (
+        <Banner
+          icon="alert-circle-outline"
+          title={refusalText.title}
+          message={refusalText.message}
+        />
+      )}
       {nextPermission ? (
         <ListGroup>
           {missingPermissions.map((permission) => (
@@ -56,13 +63,6 @@ export function ScreenTimeStep({ onNext, onBack, errorMessage }: StepProps): Rea
         </ListGroup>
       ) : (
         <Banner icon="checkmark-circle" tone="green" title={lockText.authorized} />
-      )}
-      {wasRefused && (
-        <Banner
-          icon="alert-circle-outline"
-          title={refusalText.title}
-          message={refusalText.message}
-        />
       )}
     </OnboardingFrame>
   );

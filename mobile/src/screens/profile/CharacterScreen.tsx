@@ -7,6 +7,7 @@ import { Sheet } from "@/components/common/Sheet";
 import { spacing } from "@/config/theme";
 import { useAccount } from "@/context/accountContext";
 import { useAction } from "@/hooks/common/useAction";
+import { useCloseScreen } from "@/hooks/common/useCloseScreen";
 import { useOwnedCharacterIds } from "@/hooks/profile/useOwnedCharacterIds";
 import { useProfile } from "@/hooks/profile/useProfile";
 import { useSessions } from "@/hooks/sessions/useSessions";
@@ -27,14 +28,13 @@ function describeUnlock(character: Character): string {
 }
 
 export function CharacterScreen({ navigation, route }: MainScreenProps<"Character">): ReactNode {
+  const closeScreen = useCloseScreen();
   const character = getCharacter(route.params.characterId);
   const { updateProfile } = useAccount().profile;
   const { totalXp } = useSessions().progress;
   const isWorn = useProfile().characterId === character.id;
   const isOwned = useOwnedCharacterIds().has(character.id);
-  const wear = useAction(() =>
-    updateProfile({ characterId: character.id }).then(navigation.goBack),
-  );
+  const wear = useAction(() => updateProfile({ characterId: character.id }).then(closeScreen));
 
   return (
     <Sheet title={character.name} onClose={navigation.goBack}>

@@ -5,6 +5,7 @@ import { Sheet } from "@/components/common/Sheet";
 import { SliderField } from "@/components/common/SliderField";
 import { useAccount } from "@/context/accountContext";
 import { useAction } from "@/hooks/common/useAction";
+import { useCloseScreen } from "@/hooks/common/useCloseScreen";
 import { useProfile } from "@/hooks/profile/useProfile";
 import { commonText } from "@/i18n/common";
 import { homeText } from "@/i18n/home";
@@ -17,9 +18,10 @@ import { useState, type ReactNode } from "react";
 const GOAL_STEP_MIN = 5;
 
 export function DailyGoalScreen({ navigation }: MainScreenProps<"DailyGoal">): ReactNode {
+  const closeScreen = useCloseScreen();
   const { updateProfile } = useAccount().profile;
   const [dailyGoalMin, setDailyGoalMin] = useState(useProfile().dailyGoalMin);
-  const save = useAction(() => updateProfile({ dailyGoalMin }).then(navigation.goBack));
+  const save = useAction(() => updateProfile({ dailyGoalMin }).then(closeScreen));
 
   return (
     <Sheet title={homeText.dailyGoal} onClose={navigation.goBack}>

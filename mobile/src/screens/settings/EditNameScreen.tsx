@@ -4,6 +4,7 @@ import { FormField } from "@/components/common/FormField";
 import { Screen } from "@/components/common/Screen";
 import { useAccount } from "@/context/accountContext";
 import { useValidatedForm } from "@/hooks/common/useValidatedForm";
+import { useCloseScreen } from "@/hooks/common/useCloseScreen";
 import { useProfile } from "@/hooks/profile/useProfile";
 import { commonText } from "@/i18n/common";
 import { onboardingText } from "@/i18n/onboarding";
@@ -16,12 +17,13 @@ const text = onboardingText.profile;
 const formSchema = profileUpdateSchema.pick({ displayName: true, username: true }).required();
 
 export function EditNameScreen({ navigation }: MainScreenProps<"EditName">): ReactNode {
+  const closeScreen = useCloseScreen();
   const { updateProfile } = useAccount().profile;
   const { displayName, username } = useProfile();
   const form = useValidatedForm({
     schema: formSchema,
     defaultValues: { displayName, username },
-    onSubmit: (values) => updateProfile(values).then(navigation.goBack),
+    onSubmit: (values) => updateProfile(values).then(closeScreen),
   });
 
   return (

@@ -1,9 +1,9 @@
 import { Button } from "@/components/common/Button";
 import { ErrorText } from "@/components/common/ErrorText";
 import { Screen } from "@/components/common/Screen";
-import { useAction } from "@/hooks/common/useAction";
+import { useCloseScreen } from "@/hooks/common/useCloseScreen";
+import { useHomeZoneButton } from "@/hooks/lock/useHomeZoneButton";
 import { useHomeZoneDraft } from "@/hooks/lock/useHomeZoneDraft";
-import { commonText } from "@/i18n/common";
 import { zoneText } from "@/i18n/zone";
 import type { MainScreenProps } from "@/navigation/routes";
 import { HomeZoneEditor } from "@/screens/lock/HomeZoneEditor";
@@ -11,16 +11,11 @@ import type { ReactNode } from "react";
 
 export function HomeZoneScreen({ navigation }: MainScreenProps<"HomeZone">): ReactNode {
   const draft = useHomeZoneDraft();
-  const save = useAction(() => draft.saveZone().then(navigation.goBack));
+  const { buttonProps, errorMessage } = useHomeZoneButton(draft, useCloseScreen());
   const footer = (
     <>
-      <ErrorText message={save.errorMessage} />
-      <Button
-        label={commonText.save}
-        isDisabled={draft.center === null}
-        isLoading={save.isPending}
-        onPress={save.run}
-      />
+      <ErrorText message={errorMessage} />
+      <Button {...buttonProps} />
     </>
   );
   return (

@@ -1,6 +1,7 @@
 import { ErrorState } from "@/components/common/ErrorState";
 import { Screen } from "@/components/common/Screen";
 import { authText } from "@/i18n/auth";
+import { EraseDataButton } from "@/screens/auth/EraseDataButton";
 import type { ReactNode } from "react";
 
 export function StorageErrorScreen({ onRetry }: { onRetry: () => void }): ReactNode {
@@ -11,6 +12,7 @@ export function StorageErrorScreen({ onRetry }: { onRetry: () => void }): ReactN
         message={authText.storageErrorMessage}
         onRetry={onRetry}
       />
+      <EraseDataButton />
     </Screen>
   );
 }
