@@ -1,30 +1,37 @@
 import { getDistanceM } from "./distance";
 import type { HomeZone } from "./homeZone";
-import type { LocationReading, Side } from "./types";
+import type { LocationReading, ReadingStrength, Side } from "./types";
 
 const MAX_READING_AGE_MS = 2 * 60_000;
 /** Above this accuracy a reading usually comes from cell towers and understates its error. */
 const COARSE_ACCURACY_M = 100;
 const COARSE_ERROR_FACTOR = 2;
+/**
+ * How far from the boundary a clear reading lies, as a share of its error. The share for home is
+ * lower, because the error circle of an indoor reading rarely fits inside a small zone.
+ */
+const CLEARANCE_FACTORS: Record<Side, number> = { away: 1, home: 0.4 };
+/** Keeps a few steps along the boundary from changing the side. */
+const MIN_CLEARANCE_M = 15;
 
 export type UnusableReason = "stale" | "futureTimestamp" | "unknownAccuracy" | "inconclusive";
 
-type ReadingClass =
-  | {
-      side: Side;
-      /** The gap between the error circle and the boundary. Negative when they overlap. */
-      marginM: number;
-    }
-  | { side: null; reason: UnusableReason };
+export type UsableReading = {
+  /** The side of the reading's center. */
+  side: Side;
+  /** The distance between the center and the boundary. */
+  clearanceM: number;
+  /** An `edge` reading is too near the boundary to settle the side by itself. */
+  strength: ReadingStrength;
+};
+
+type ReadingClass = UsableReading | { side: null; reason: UnusableReason };
 
 export function isReadingStale(reading: LocationReading, nowMs: number): boolean {
   return nowMs - reading.timestampMs > MAX_READING_AGE_MS;
 }
 
-/**
- * A reading is away when its whole error circle is outside `zone`. It is home when its center is
- * inside and its error is at most the radius: indoor readings rarely fit a small zone entirely.
- */
+/** A reading with an accuracy above the radius of `zone` is usable only when it is clearly away. */
 export function classifyReading(
   reading: LocationReading,
   zone: HomeZone,
@@ -37,8 +44,10 @@ export function classifyReading(
 
   const errorM = accuracyM > COARSE_ACCURACY_M ? accuracyM * COARSE_ERROR_FACTOR : accuracyM;
   const distanceM = getDistanceM(zone, reading);
-  const marginM = Math.abs(distanceM - zone.radiusM) - errorM;
-  if (distanceM > zone.radiusM && marginM > 0) return { side: "away", marginM };
-  if (distanceM <= zone.radiusM && errorM <= zone.radiusM) return { side: "home", marginM };
-  return { side: null, reason: "inconclusive" };
+  const side = distanceM > zone.radiusM ? "away" : "home";
+  const clearanceM = Math.abs(distanceM - zone.radiusM);
+  const isClear = clearanceM >= Math.max(MIN_CLEARANCE_M, errorM * CLEARANCE_FACTORS[side]);
+  const isUsable = accuracyM <= zone.radiusM || (isClear && side === "away");
+  if (!isUsable) return { side: null, reason: "inconclusive" };
+  return { side, clearanceM, strength: isClear ? "clear" : "edge" };
 }

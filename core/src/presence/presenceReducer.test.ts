@@ -60,6 +60,11 @@ describe("leaving home", () => {
       "an exit and a cached reading from before it",
       [sendEvent(10, "exit"), sendReading(11, 0, { timestampMs: 5000 }), waitUntil(70)],
     ],
+    ["a reading at the edge and a clear one", [sendReading(10, 210), sendReading(20, 400)]],
+    [
+      "an exit, the cached reading that caused it and a new one",
+      [sendEvent(10, "exit"), sendReading(11, 400, { timestampMs: 5000 }), sendReading(13, 400)],
+    ],
     [
       "two readings around a coarse one",
       [sendReading(10, 400), sendReading(15, 0, { accuracyM: 900 }), sendReading(20, 400)],
@@ -87,6 +92,11 @@ describe("leaving home", () => {
       "two readings around one at home",
       [sendReading(10, 400), sendReading(15, 0), sendReading(20, 400)],
     ],
+    ["two readings at the edge", [sendReading(10, 210), sendReading(20, 210)]],
+    [
+      "two readings whose doubled error reaches the zone",
+      [sendReading(10, 480, { accuracyM: 165 }), sendReading(20, 480, { accuracyM: 165 })],
+    ],
     ["two readings ten minutes apart", [sendReading(10, 400), sendReading(610, 400)]],
     [
       "the replay of an overruled exit",
@@ -97,13 +107,33 @@ describe("leaving home", () => {
   });
 });
 
+describe("coming home", () => {
+  const away = runSteps([sendEvent(10, "exit"), waitUntil(70)]);
+  const indoors = { accuracyM: 65 };
+
+  it("is confirmed by two indoor readings whose error circles overlap the boundary", () => {
+    const steps = [sendReading(100, 150, indoors), sendReading(110, 150, indoors)];
+    expect(runSteps(steps, away).side).toBe("home");
+  });
+
+  it("is not confirmed by two readings at the edge", () => {
+    const steps = [sendReading(100, 185, indoors), sendReading(110, 185, indoors)];
+    expect(runSteps(steps, away).side).toBe("away");
+  });
+
+  it("is not confirmed by late readings from before the exit", () => {
+    const steps = [2000, 5000].map((timestampMs) => sendReading(80, 0, { timestampMs }));
+    expect(runSteps(steps, away).side).toBe("away");
+  });
+});
+
 describe("an ignored input", () => {
   it.each<[IgnoredReason, Step]>([
     ["stale", sendReading(200, 400, { timestampMs: 20_000 })],
     ["futureTimestamp", sendReading(20, 400, { timestampMs: 600_000 })],
     ["unknownAccuracy", sendReading(20, 400, { accuracyM: null })],
-    ["inconclusive", sendReading(20, 210)],
-    ["inconclusive", sendReading(20, 480, { accuracyM: 165 })],
+    ["atEdge", sendReading(20, 185, { accuracyM: 65 })],
+    ["inconclusive", sendReading(20, 480, { accuracyM: 250 })],
     ["notNewer", sendReading(10.5, 400)],
     ["impossibleJump", sendReading(20, 100_000)],
     ["oldZone", sendEvent(20, "exit", "previous zone")],

@@ -1,4 +1,4 @@
-import { classifyReading, type UnusableReason } from "./classifyReading";
+import { classifyReading, type UnusableReason, type UsableReading } from "./classifyReading";
 import type { HomeZone } from "./homeZone";
 import { confirmSide, DWELL_MS, VERIFICATION_MS, type Presence } from "./presenceState";
 import type { GeofenceEvent, LocationReading, Side } from "./types";
@@ -45,22 +45,35 @@ export function applyGeofenceEvent(
   if (matchesCurrentSide(presence, side)) {
     return { presence: confirmSide(reported, side, nowMs), ignoredReason: null };
   }
-  const crossing = presence.pending ?? { side, sinceMs: nowMs, hasReading: false };
+  const crossing = presence.pending ?? { side, sinceMs: nowMs, firstReading: null };
   const pending = { ...crossing, confirmAtMs: nowMs + DWELL_MS };
-  const minReadingMs = Math.max(presence.minReadingMs, nowMs);
-  return { presence: { ...reported, pending, minReadingMs }, ignoredReason: null };
+  return { presence: { ...reported, pending }, ignoredReason: null };
 }
 
-function isImpossibleJump(presence: Presence, marginM: number, atMs: number): boolean {
+function isImpossibleJump(presence: Presence, clearanceM: number, atMs: number): boolean {
   const reachableM = ((atMs - presence.provenAtMs) / 1000) * MAX_SPEED_M_PER_S;
-  return presence.side === "home" && marginM > Math.max(MIN_JUMP_M, reachableM);
+  return presence.side === "home" && clearanceM > Math.max(MIN_JUMP_M, reachableM);
 }
 
-function countReading(presence: Presence, side: Side, atMs: number): Presence {
+/** A cached reading from before a geofence event can support the event, but cannot overrule it. */
+function isOutdated(presence: Presence, side: Side, timestampMs: number): boolean {
+  const { pending, provenAtMs, lastReadingMs } = presence;
+  if (timestampMs < lastReadingMs + MIN_READING_INTERVAL_MS) return true;
+  if (!matchesCurrentSide(presence, side)) return timestampMs < provenAtMs;
+  return pending?.confirmAtMs ? timestampMs < pending.confirmAtMs - DWELL_MS : false;
+}
+
+/** An edge reading can be one of the two readings of a crossing. It counts for nothing else. */
+function canCountEdgeReading(presence: Presence, side: Side): boolean {
+  return !matchesCurrentSide(presence, side) && presence.pending?.firstReading !== "edge";
+}
+
+function countReading(presence: Presence, reading: UsableReading, atMs: number): Presence {
+  const { side, strength } = reading;
   const { pending, systemSide } = presence;
-  if (!matchesCurrentSide(presence, side) && !pending?.hasReading) {
+  if (!matchesCurrentSide(presence, side) && !pending?.firstReading) {
     const crossing = pending ?? { side, sinceMs: atMs, confirmAtMs: null };
-    return { ...presence, pending: { ...crossing, hasReading: true } };
+    return { ...presence, pending: { ...crossing, firstReading: strength } };
   }
   const confirmed = confirmSide(presence, side, atMs);
   const isCancellingEvent = Boolean(pending?.confirmAtMs) && side !== systemSide;
@@ -76,18 +89,17 @@ export function applyReading(
   zone: HomeZone,
   nowMs: number,
 ): PresenceResult {
+  const ignoreReading = (ignoredReason: IgnoredReason) => ({ presence, ignoredReason });
   const readingClass = classifyReading(reading, zone, nowMs);
-  if (readingClass.side === null) return { presence, ignoredReason: readingClass.reason };
-  if (reading.timestampMs < presence.minReadingMs) return { presence, ignoredReason: "notNewer" };
+  if (readingClass.side === null) return ignoreReading(readingClass.reason);
 
-  const { side, marginM } = readingClass;
+  const { side, strength, clearanceM } = readingClass;
   // iOS timestamps have fractions of a millisecond, which ISO strings cannot carry.
   const atMs = Math.min(Math.floor(reading.timestampMs), nowMs);
-  if (isImpossibleJump(presence, marginM, atMs))
-    return { presence, ignoredReason: "impossibleJump" };
-  const isExitInDwell = presence.pending?.side === "away" && presence.pending.confirmAtMs !== null;
-  if (isExitInDwell && marginM < 0) return { presence, ignoredReason: "atEdge" };
+  if (isOutdated(presence, side, reading.timestampMs)) return ignoreReading("notNewer");
+  if (isImpossibleJump(presence, clearanceM, atMs)) return ignoreReading("impossibleJump");
+  if (strength === "edge" && !canCountEdgeReading(presence, side)) return ignoreReading("atEdge");
 
-  const minReadingMs = reading.timestampMs + MIN_READING_INTERVAL_MS;
-  return { presence: countReading({ ...presence, minReadingMs }, side, atMs), ignoredReason: null };
+  const updated = { ...presence, lastReadingMs: reading.timestampMs };
+  return { presence: countReading(updated, readingClass, atMs), ignoredReason: null };
 }

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { sideSchema, type Side } from "./types";
+import { readingStrengthSchema, sideSchema, type Side } from "./types";
 
 export const DWELL_MS = 60_000;
 /** How long a first reading waits for the second one. */
@@ -13,7 +13,7 @@ const pendingCrossingSchema = z.object({
   sinceMs: z.number(),
   /** The end of the dwell. Null without a geofence event. */
   confirmAtMs: z.number().nullable(),
-  hasReading: z.boolean(),
+  firstReading: readingStrengthSchema.nullable(),
 });
 
 export const presenceSchema = z.object({
@@ -26,8 +26,8 @@ export const presenceSchema = z.object({
   /** The side of the latest geofence event. The system reports only changes from this side. */
   systemSide: sideSchema.nullable(),
   verifyUntilMs: z.number().nullable(),
-  /** A reading with an earlier timestamp repeats or predates evidence that already counted. */
-  minReadingMs: z.number(),
+  /** The timestamp of the latest reading that counted. */
+  lastReadingMs: z.number(),
 });
 export type Presence = z.infer<typeof presenceSchema>;
 
@@ -38,20 +38,28 @@ export const UNKNOWN_PRESENCE: Presence = {
   pending: null,
   systemSide: null,
   verifyUntilMs: null,
-  minReadingMs: 0,
+  lastReadingMs: 0,
 };
 
 export function confirmSide(presence: Presence, side: Side, provenAtMs: number): Presence {
   return { ...presence, side, provenAtMs, isFromOldZone: false, pending: null };
 }
 
-export function needsLocationUpdates({ pending, verifyUntilMs }: Presence): boolean {
-  return pending !== null || verifyUntilMs !== null;
+/** False when the only evidence of a pending crossing is a reading at the edge. */
+export function isCrossingLikely({ pending }: Presence): boolean {
+  return pending !== null && (pending.confirmAtMs !== null || pending.firstReading === "clear");
 }
 
-/** When false, the next real crossing may bring no geofence event. */
-export function doesSystemAgree({ side, systemSide }: Presence): boolean {
-  return side === systemSide;
+export function needsLocationUpdates(presence: Presence): boolean {
+  return isCrossingLikely(presence) || presence.verifyUntilMs !== null;
+}
+
+/** Returns whether a background wake should request readings. */
+export function needsPositionCheck(presence: Presence): boolean {
+  const { side, systemSide, lastReadingMs, provenAtMs } = presence;
+  const isAwayByEventAlone = side === "away" && lastReadingMs < provenAtMs;
+  // While the system is on the other side, the next real crossing may bring no event.
+  return isCrossingLikely(presence) || isAwayByEventAlone || side !== systemSide;
 }
 
 function getPendingDeadlineMs({ pending }: Presence): number {
@@ -71,7 +79,7 @@ export function advancePresence(presence: Presence, nowMs: number): Presence {
   const advanced = { ...presence, verifyUntilMs: isVerifying ? verifyUntilMs : null };
   if (pending === null || nowMs < getPendingDeadlineMs(presence)) return advanced;
   if (pending.confirmAtMs === null) return { ...advanced, pending: null };
-  return confirmSide(advanced, pending.side, pending.sinceMs);
+  return confirmSide(advanced, pending.side, pending.confirmAtMs);
 }
 
 /** Keeps the side, so that the lock stays as it is, and drops the evidence about the old zone. */
@@ -91,6 +99,6 @@ export function rewindPresence(presence: Presence, nowMs: number): Presence {
       confirmAtMs: pending.confirmAtMs === null ? null : nowMs + DWELL_MS,
     },
     verifyUntilMs: verifyUntilMs === null ? null : nowMs + VERIFICATION_MS,
-    minReadingMs: 0,
+    lastReadingMs: 0,
   };
 }

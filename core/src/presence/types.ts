@@ -25,3 +25,6 @@ export type LocationAccess = z.infer<typeof locationAccessSchema>;
 /** A side of the home zone's boundary. */
 export const sideSchema = z.enum(["home", "away"]);
 export type Side = z.infer<typeof sideSchema>;
+
+export const readingStrengthSchema = z.enum(["clear", "edge"]);
+export type ReadingStrength = z.infer<typeof readingStrengthSchema>;

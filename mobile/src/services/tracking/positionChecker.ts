@@ -3,15 +3,14 @@ import { getEffectiveZone, type TrackingState } from "@unlatch/core/lock/trackin
 import { classifyReading, isReadingStale } from "@unlatch/core/presence/classifyReading";
 import { canReadInBackground, canReadLocation } from "@unlatch/core/presence/locationAccess";
 import { MIN_READING_INTERVAL_MS } from "@unlatch/core/presence/presenceReducer";
-import { doesSystemAgree } from "@unlatch/core/presence/presenceState";
+import { needsPositionCheck } from "@unlatch/core/presence/presenceState";
 import type { LocationReading, Side } from "@unlatch/core/presence/types";
 import type { TrackingQueue } from "./trackingQueue";
 
-type CheckLimits = { timeoutMs: number; maxReadingCount: number };
-
-const FOREGROUND_LIMITS: CheckLimits = { timeoutMs: 10_000, maxReadingCount: 4 };
+const FOREGROUND_TIMEOUT_MS = 10_000;
 /** Leaves time for the upload in a wake of about 10 seconds. */
-const WAKE_LIMITS: CheckLimits = { timeoutMs: 6000, maxReadingCount: 2 };
+const WAKE_TIMEOUT_MS = 6000;
+const MAX_READING_COUNT = 4;
 const READING_DELAY_MS = MIN_READING_INTERVAL_MS * 1.5;
 
 type Dependencies = { queue: TrackingQueue; getState(): TrackingState };
@@ -52,12 +51,10 @@ export function createPositionChecker(
     return new Promise((resolve) => clock.startTimer(READING_DELAY_MS, resolve));
   }
 
-  async function checkLocation({
-    timeoutMs,
-    maxReadingCount,
-  }: CheckLimits): Promise<Side | "inconclusive"> {
+  async function checkLocation(timeoutMs: number): Promise<Side | "inconclusive"> {
     const deadlineMs = clock.getTimeMs() + timeoutMs;
-    const getRemainingMs = () => deadlineMs - clock.getTimeMs();
+    // The clock can be set back during the check.
+    const getRemainingMs = () => Math.min(timeoutMs, deadlineMs - clock.getTimeMs());
     const zone = getEffectiveZone(getState());
     if (zone === null || !canReadLocation(getState().locationAccess)) return "inconclusive";
 
@@ -68,7 +65,7 @@ export function createPositionChecker(
       const { side } = classifyReading(reading, zone, clock.getTimeMs());
       const { presence } = getState();
       if (side === presence.side && presence.pending === null) return side;
-      const canRetry = readingCount < maxReadingCount && getRemainingMs() > READING_DELAY_MS;
+      const canRetry = readingCount < MAX_READING_COUNT && getRemainingMs() > READING_DELAY_MS;
       if (!canRetry) return "inconclusive";
       await waitForNextFix();
     }
@@ -76,15 +73,14 @@ export function createPositionChecker(
 
   return {
     async getCurrentReading() {
-      const reading = await requestReading(FOREGROUND_LIMITS.timeoutMs);
+      const reading = await requestReading(FOREGROUND_TIMEOUT_MS);
       return reading && !isReadingStale(reading, clock.getTimeMs()) ? reading : null;
     },
-    checkLocation: () => checkLocation(FOREGROUND_LIMITS),
+    checkLocation: () => checkLocation(FOREGROUND_TIMEOUT_MS),
     async checkLocationInWake() {
       const { locationAccess, presence } = getState();
-      const isSettled = presence.pending === null && doesSystemAgree(presence);
-      if (isSettled || !canReadInBackground(locationAccess)) return;
-      activeWakeCheck ??= checkLocation(WAKE_LIMITS).finally(() => {
+      if (!needsPositionCheck(presence) || !canReadInBackground(locationAccess)) return;
+      activeWakeCheck ??= checkLocation(WAKE_TIMEOUT_MS).finally(() => {
         activeWakeCheck = null;
       });
       await activeWakeCheck;

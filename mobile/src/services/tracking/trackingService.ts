@@ -2,7 +2,7 @@ import type { Wake } from "@/ports/lifecycle";
 import type { ProfileService } from "@/services/profile/profileService";
 import type { SessionsService, SessionsState } from "@/services/sessions/types";
 import type { AccountContext } from "@/services/types";
-import { doesSystemAgree, needsLocationUpdates } from "@unlatch/core/presence/presenceState";
+import { needsLocationUpdates } from "@unlatch/core/presence/presenceState";
 import { createLocationMonitor } from "./locationMonitor";
 import { createPositionChecker } from "./positionChecker";
 import { createShield } from "./shield";
@@ -45,7 +45,7 @@ export function createTrackingService(
   /** Makes the system judge the position again if it still disagrees after the verification. */
   async function resyncGeofence(): Promise<void> {
     const { presence } = repository.getState();
-    if (doesSystemAgree(presence) || needsLocationUpdates(presence)) return;
+    if (presence.side === presence.systemSide || needsLocationUpdates(presence)) return;
     await queue.registerGeofence();
   }
 
@@ -69,8 +69,9 @@ export function createTrackingService(
       return position.checkLocationInWake();
     }
     await queue.refreshState();
+    // Android drops geofences when location is switched off, even briefly, and sends no event.
+    await queue.registerGeofence();
     await position.checkLocationInWake();
-    await resyncGeofence();
   }
 
   async function handleForeground(): Promise<void> {

@@ -5,6 +5,7 @@ import type { ReadonlyStore } from "@/services/types";
 import { canStartManualSession, getPauseOptionsMin } from "@unlatch/core/lock/allowances";
 import { advanceTracking, getNextDeadlineMs } from "@unlatch/core/lock/deadlines";
 import { getLockStatus } from "@unlatch/core/lock/lockStatus";
+import { isCrossingLikely } from "@unlatch/core/presence/presenceState";
 import { MAX_SESSION_MS } from "@unlatch/core/sessions/limits";
 import { createStore } from "zustand/vanilla";
 import type { TrackingRepository } from "./trackingRepository";
@@ -43,11 +44,11 @@ export function createViewPublisher({
     const state = advanceTracking(repository.getState(), clock.getTimeMs());
     const today = clock.getLocalDay(clock.getTimeMs());
     const isPro = profile.store.getState().profile?.pro ?? false;
-    const { side, pending } = state.presence;
+    const pending = isCrossingLikely(state.presence) ? state.presence.pending : null;
     return {
       ...repository.getPermissions(),
       lock: getLockStatus(state),
-      side,
+      side: state.presence.side,
       pendingCrossing: pending && { side: pending.side, confirmAtMs: pending.confirmAtMs },
       homeZone: state.homeZone,
       appCount: state.appCount,
