@@ -1,16 +1,14 @@
 import { clampRadiusM, type HomeZone } from "../presence/homeZone";
 import { canGeofenceFire, canReadLocation } from "../presence/locationAccess";
 import { applyGeofenceEvent, applyReading } from "../presence/presenceReducer";
-import { resetForNewZone, rewindPresence } from "../presence/presenceState";
+import { resetForNewZone } from "../presence/presenceState";
 import type { GeofenceEvent, LocationAccess, LocationReading } from "../presence/types";
 import type { SessionRecord } from "../sessions/sessionRecord";
 import { canStartManualSession, chargePause } from "./allowances";
+import { clearFutureCharges, handleClockRollback } from "./clockRollback";
 import { advanceTracking } from "./deadlines";
 import { clearPresence, endLiveSession, setPresence, startLiveSession } from "./liveSession";
 import { getEffectiveZone, type TrackingState } from "./trackingState";
-
-/** Covers network time corrections, and inputs that were stamped before they were queued. */
-const CLOCK_TOLERANCE_MS = 60_000;
 
 type LocationInput =
   { kind: "geofence"; event: GeofenceEvent } | { kind: "reading"; reading: LocationReading };
@@ -29,13 +27,6 @@ export type TrackingContext = {
   today: string;
   createLiveSession(startMs: number, source: SessionRecord["source"]): SessionRecord;
 };
-
-/** Ends a pause, which would otherwise last longer by the time that the clock lost. */
-function handleClockRollback(state: TrackingState, nowMs: number): TrackingState {
-  if (nowMs >= state.updatedAtMs - CLOCK_TOLERANCE_MS) return state;
-  const presence = rewindPresence(state.presence, nowMs);
-  return { ...state, presence, pausedUntilMs: null, draftSession: null };
-}
 
 /** Creates the draft at the first evidence, to capture the goal and time zone of the start. */
 function prepareDraftSession(state: TrackingState, context: TrackingContext): TrackingState {
@@ -112,10 +103,11 @@ export function reduceTracking(
   input: TrackingInput,
   context: TrackingContext,
 ): TrackingState {
-  const { nowMs } = context;
+  const { nowMs, today } = context;
   const catchUpState = (current: TrackingState) =>
     prepareDraftSession(advanceTracking(current, nowMs), context);
 
-  const beforeInput = catchUpState(handleClockRollback(state, nowMs));
+  const corrected = clearFutureCharges(handleClockRollback(state, nowMs), nowMs, today);
+  const beforeInput = catchUpState(corrected);
   return { ...catchUpState(applyInput(beforeInput, input, context)), updatedAtMs: nowMs };
 }

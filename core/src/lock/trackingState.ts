@@ -8,6 +8,8 @@ import { sessionRecordSchema } from "../sessions/sessionRecord";
 export const trackingStateSchema = z.object({
   /** The time of the latest input. */
   updatedAtMs: z.number(),
+  /** When the clock was last found set back. Reset after 24 hours. */
+  clockRollbackAtMs: z.number().nullable(),
   homeZone: homeZoneSchema.nullable(),
   appCount: z.number(),
   isLockEnabled: z.boolean(),
@@ -29,6 +31,7 @@ export type TrackingState = z.infer<typeof trackingStateSchema>;
 
 export const INITIAL_TRACKING_STATE: TrackingState = {
   updatedAtMs: 0,
+  clockRollbackAtMs: null,
   homeZone: null,
   appCount: 0,
   isLockEnabled: true,

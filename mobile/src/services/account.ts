@@ -53,8 +53,9 @@ export function createAccount(ports: Ports, userId: string, credentials: Credent
     board,
     nudges,
     async load() {
-      await Promise.all(services.map((service) => service.load?.()));
-      await tracking.load();
+      // The lock needs only its own state. The other services recover in their next sync.
+      const optionalLoads = services.map((service) => service.load?.().catch(ports.reportError));
+      await Promise.all([tracking.load(), ...optionalLoads]);
     },
     async sync(trigger: SyncTrigger) {
       await Promise.all(services.map((service) => service.sync(trigger).catch(reportSyncError)));

@@ -31,21 +31,6 @@ async function setNetwork(phone: TestPhone, network: Stay["network"]): Promise<v
   await phone.setAirplaneMode(network === "airplaneMode");
 }
 
-/**
- * Counts from the write that stores the crossing. Loading can write earlier, to repair the session
- * history, and a crossing that is lost there is dated from the system's next replay instead.
- */
-function scheduleKill(phone: TestPhone, writeCount: number): () => void {
-  const trackingKey = [...phone.storage.items.keys()].find((key) => key.endsWith("/tracking"))!;
-  const valueBeforeCrossing = phone.storage.items.get(trackingKey);
-  let remainingCount = writeCount;
-  return phone.storage.subscribeToWrites(() => {
-    if (phone.storage.items.get(trackingKey) === valueBeforeCrossing) return;
-    remainingCount -= 1;
-    if (remainingCount === 0) phone.killApp();
-  });
-}
-
 async function simulateStay(
   phone: TestPhone,
   stay: Stay,
@@ -54,7 +39,7 @@ async function simulateStay(
   const endMs = phone.clock.getTimeMs() + stay.durationMin * MINUTE_MS;
   await setNetwork(phone, stay.network);
   phone.location.setReadingsWithheld(stay.areReadingsWithheld);
-  const cancelKill = scheduleKill(phone, stay.killAfterWriteCount ?? Infinity);
+  const cancelKill = phone.killAfterWrites(stay.killAfterWriteCount ?? Infinity);
 
   await crossBoundary();
   if (stay.repeatEventAfterS !== null) {

@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from "@/ports/storage";
-import { createStoredDocument } from "@/services/storage/storedDocument";
+import { createRecoverableDocument } from "@/services/storage/recoverableDocument";
 import { addMonths, getMonth } from "@unlatch/core/progress/calendar";
 import { canAppendSession, foldSessions } from "@unlatch/core/progress/fold";
 import { INITIAL_PROGRESS, progressStateSchema } from "@unlatch/core/progress/progressState";
@@ -43,9 +43,10 @@ export type Archive = {
 };
 
 export function createArchive(storage: KeyValueStorage): Archive {
-  const document = createStoredDocument(storage, {
+  const document = createRecoverableDocument(storage, {
     key: "sessions/checkpoint",
     schema: checkpointSchema,
+    fallback: { ...EMPTY_CHECKPOINT, isStale: true },
   });
   const months = createMonthDocuments(storage);
   let checkpoint = EMPTY_CHECKPOINT;

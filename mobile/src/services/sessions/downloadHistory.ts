@@ -1,18 +1,21 @@
 import { getHistoryPage } from "@/api/sessions";
-import { createStoredDocument } from "@/services/storage/storedDocument";
+import { createRecoverableDocument } from "@/services/storage/recoverableDocument";
 import type { AccountContext } from "@/services/types";
 import { fromHistorySession } from "@unlatch/core/sessions/wireFormat";
 import { z } from "zod";
 import type { SessionRepository } from "./sessionRepository";
+
+const cursorSchema = z.string().nullable();
 
 /** Stores the sessions that changed on the backend since the last download. */
 export async function downloadHistory(
   { api, storage }: AccountContext,
   repository: SessionRepository,
 ): Promise<void> {
-  const storedCursor = createStoredDocument(storage, {
+  const storedCursor = createRecoverableDocument(storage, {
     key: "sessions/cursor",
-    schema: z.string(),
+    schema: cursorSchema,
+    fallback: null,
   });
   let cursor = (await storedCursor.read()) ?? undefined;
   while (true) {

@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from "@/ports/storage";
-import { createStoredDocument } from "@/services/storage/storedDocument";
+import { createRecoverableDocument } from "@/services/storage/recoverableDocument";
 import { areSessionsEqual } from "@unlatch/core/sessions/merge";
 import { compareSessions } from "@unlatch/core/sessions/order";
 import { sessionRecordSchema, type SessionRecord } from "@unlatch/core/sessions/sessionRecord";
@@ -10,6 +10,7 @@ const entrySchema = z.object({
   syncStatus: z.enum(["pending", "synced", "refused"]),
   isArchived: z.boolean(),
 });
+const outboxSchema = z.array(entrySchema);
 
 export type OutboxEntry = z.infer<typeof entrySchema>;
 
@@ -47,9 +48,10 @@ function toArchivedSession({ session, syncStatus }: OutboxEntry): SessionRecord 
 }
 
 export function createOutbox(storage: KeyValueStorage): Outbox {
-  const document = createStoredDocument(storage, {
+  const document = createRecoverableDocument(storage, {
     key: "sessions/outbox",
-    schema: z.array(entrySchema),
+    schema: outboxSchema,
+    fallback: [],
   });
   let entries: OutboxEntry[] = [];
 

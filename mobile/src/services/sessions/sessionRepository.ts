@@ -16,7 +16,8 @@ const MAX_UNARCHIVED_COUNT = 20;
 export type SessionRepository = Pick<SessionsService, "loadMonth" | "previewDeletion"> & {
   store: ReadonlyStore<SessionsState>;
   load(): Promise<void>;
-  refreshToday(): Promise<void>;
+  /** Updates `store` if the date has changed, or if `load` did not fill it. */
+  refreshState(): Promise<void>;
   saveSession(session: SessionRecord): Promise<void>;
   saveDownloadedSessions(sessions: SessionRecord[]): Promise<void>;
   saveUploadOutcomes(outcomes: UploadOutcome[]): Promise<void>;
@@ -30,6 +31,17 @@ export function createSessionRepository({ ports, storage }: AccountContext): Ses
   const store = createStore<SessionsState>(() => createEmptyState(getToday()));
   const loadedMonths = new Set<string>();
   const enqueue = pLimit(1);
+  let isLoaded = false;
+  let publishedDay: string | null = null;
+
+  /** Repeats a failed load first, so that `task` never overwrites a document that was not read. */
+  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
+    return enqueue(async () => {
+      if (!isLoaded) await Promise.all([archive.load(), outbox.load()]);
+      isLoaded = true;
+      return task();
+    });
+  }
 
   /** Idempotent, so a kill between its writes is repaired by running it again. */
   async function archiveOutbox(): Promise<void> {
@@ -39,18 +51,22 @@ export function createSessionRepository({ ports, storage }: AccountContext): Ses
   }
 
   function runOperation(operation: () => Promise<unknown>): Promise<void> {
-    return enqueue(async () => {
+    return enqueueTask(async () => {
       await operation();
       await publishState();
     });
   }
 
-  async function publishState(): Promise<void> {
+  function needsArchiving(): boolean {
     const sessions = outbox.listUnarchivedSessions();
-    if (needsReplay(archive.getCheckpoint(), sessions) || sessions.length > MAX_UNARCHIVED_COUNT) {
-      await archiveOutbox();
-    }
-    store.setState(await buildSessionsState({ archive, outbox }, loadedMonths, getToday()));
+    return needsReplay(archive.getCheckpoint(), sessions) || sessions.length > MAX_UNARCHIVED_COUNT;
+  }
+
+  async function publishState(): Promise<void> {
+    if (needsArchiving()) await archiveOutbox();
+    const now = { nowMs: ports.clock.getTimeMs(), today: getToday() };
+    store.setState(await buildSessionsState({ archive, outbox }, loadedMonths, now));
+    publishedDay = now.today;
   }
 
   async function findCurrentVersion(session: SessionRecord): Promise<SessionRecord | undefined> {
@@ -61,9 +77,13 @@ export function createSessionRepository({ ports, storage }: AccountContext): Ses
 
   return {
     store,
-    load: () => runOperation(() => Promise.all([archive.load(), outbox.load()])),
-    async refreshToday() {
-      if (getToday() !== store.getState().today) await enqueue(publishState);
+    load: () =>
+      enqueueTask(async () => {
+        // In a wake, the event must be the first write, so archiving waits for `refreshState`.
+        if (ports.lifecycle.isForeground() || !needsArchiving()) await publishState();
+      }),
+    async refreshState() {
+      if (publishedDay !== getToday()) await enqueueTask(publishState);
     },
     loadMonth: (month) =>
       runOperation(async () => {
@@ -85,7 +105,7 @@ export function createSessionRepository({ ports, storage }: AccountContext): Ses
     saveUploadOutcomes: (outcomes) => runOperation(() => outbox.applyOutcomes(outcomes)),
     listPendingSessions: () => outbox.listSessions("pending"),
     previewDeletion: (session) =>
-      enqueue(async () => {
+      enqueueTask(async () => {
         await archiveOutbox();
         const remaining = (await archive.readAllSessions()).filter(({ id }) => id !== session.id);
         const after = toProgressView(foldSessions(remaining).progress, getToday());

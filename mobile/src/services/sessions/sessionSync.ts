@@ -20,7 +20,7 @@ export function createSessionSync(
   repository: SessionRepository,
   profile: Pick<ProfileService, "refreshProfile">,
 ): SessionSync {
-  const { api, ports } = context;
+  const { ports } = context;
   const retryScheduler = createRetryScheduler(ports.clock, startSync);
   const enqueue = pLimit(1);
   let lastAttempt = Promise.resolve();
@@ -33,7 +33,7 @@ export function createSessionSync(
   }
 
   async function exchangeSessions(): Promise<void> {
-    const acceptedCount = await uploadOutbox(api, repository);
+    const acceptedCount = await uploadOutbox(context, repository);
     // The profile carries the achievements and characters that the upload may have unlocked.
     if (acceptedCount > 0 && ports.lifecycle.isForeground()) {
       profile.refreshProfile().catch(reportUnexpectedError);

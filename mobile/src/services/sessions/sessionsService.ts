@@ -21,8 +21,8 @@ export function createSessionsService(
     sessionSync.startSync();
   }
 
-  function refreshToday(): void {
-    repository.refreshToday().catch(ports.reportError);
+  function refreshState(): Promise<void> {
+    return repository.refreshState().catch(ports.reportError);
   }
 
   return {
@@ -32,10 +32,13 @@ export function createSessionsService(
     recordSession,
     deleteSession: (session) => recordSession({ ...session, status: "discarded" }),
     load() {
-      stopTicker ??= startMinuteTicker(ports, refreshToday);
+      stopTicker ??= startMinuteTicker(ports, () => void refreshState());
       return repository.load();
     },
-    sync: sessionSync.sync,
+    async sync(trigger) {
+      await refreshState();
+      await sessionSync.sync(trigger);
+    },
     dispose() {
       stopTicker?.();
       sessionSync.dispose();

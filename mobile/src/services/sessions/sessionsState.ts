@@ -41,7 +41,7 @@ export function createEmptyState(today: string): SessionsState {
 export async function buildSessionsState(
   { archive, outbox }: { archive: Archive; outbox: Outbox },
   months: Iterable<string>,
-  today: string,
+  { nowMs, today }: { nowMs: number; today: string },
 ): Promise<SessionsState> {
   const { progress, latestSession } = archive.getCheckpoint();
   const fold = foldSessions(outbox.listUnarchivedSessions(), progress);
@@ -62,14 +62,27 @@ export async function buildSessionsState(
     const updates = outboxSessions.filter(({ day }) => getMonth(day) === month);
     sessionsByMonth[month] = toViews([...(await archive.readMonth(month)), ...updates]);
   }
-  const recentSessions = latestSession ? [latestSession, ...outboxSessions] : outboxSessions;
+  const recentSessions = latestSession ? [latestSession, ...fold.sessions] : fold.sessions;
 
-  return {
+  const state = {
     today,
     progress: toProgressView(fold.progress, today),
-    latestSession: toViews(recentSessions).at(-1) ?? null,
+    latestSession: toViews([...recentSessions, ...refused]).at(-1) ?? null,
     sessionsByMonth,
     pendingCount: outbox.listSessions("pending").length,
     refusedCount: listVisibleSessions(refused).length,
+  };
+  const isFutureSession = ({ startMs, day }: ScoredSession) => startMs > nowMs && day > today;
+  if (!listVisibleSessions(recentSessions).some(isFutureSession)) return state;
+
+  // The clock was set back. The checkpoint has pruned today's totals, so fold the history again.
+  const history = listVisibleSessions([...(await archive.readAllSessions()), ...fold.sessions]);
+  const pastSessions = history.filter((session) => !isFutureSession(session));
+  const pastProgress = foldSessions(pastSessions).progress;
+  const { currentStreak, weeklyXp, todayMin } = toProgressView(pastProgress, today);
+  return {
+    ...state,
+    progress: { ...state.progress, currentStreak, weeklyXp, todayMin },
+    latestSession: toViews([...pastSessions, ...refused]).at(-1) ?? null,
   };
 }

@@ -1,6 +1,5 @@
 import type { KeyValueStorage } from "@/ports/storage";
 import { createStoredDocument, type StoredDocument } from "@/services/storage/storedDocument";
-import { lockEntrySchema, type LockEntry } from "@unlatch/core/lock/lockTimeline";
 import { INITIAL_TRACKING_STATE, trackingStateSchema } from "@unlatch/core/lock/trackingState";
 import { geofenceEventSchema, locationReadingSchema } from "@unlatch/core/presence/types";
 import { z } from "zod";
@@ -26,8 +25,6 @@ const trackingDataSchema = z.object({
 });
 export type TrackingData = z.infer<typeof trackingDataSchema>;
 
-const lockHistorySchema = z.array(lockEntrySchema);
-
 export const INITIAL_TRACKING_DATA: TrackingData = {
   inbox: [],
   state: INITIAL_TRACKING_STATE,
@@ -36,7 +33,6 @@ export const INITIAL_TRACKING_DATA: TrackingData = {
 
 type TrackingDocuments = {
   dataDocument: StoredDocument<TrackingData>;
-  historyDocument: StoredDocument<LockEntry[]>;
 };
 
 /** JSON stores NaN as null, so one such reading would make the whole document unreadable. */
@@ -47,9 +43,5 @@ export function isStorableEntry(entry: InboxEntry): boolean {
 export function createTrackingDocuments(storage: KeyValueStorage): TrackingDocuments {
   return {
     dataDocument: createStoredDocument(storage, { key: "tracking", schema: trackingDataSchema }),
-    historyDocument: createStoredDocument(storage, {
-      key: "lockHistory",
-      schema: lockHistorySchema,
-    }),
   };
 }

@@ -1,10 +1,11 @@
 import type { ProfileService } from "@/services/profile/profileService";
 import type { AccountContext } from "@/services/types";
 import { DEFAULT_DAILY_GOAL_MIN } from "@unlatch/core/contract/fields";
-import { addLockEntry, getLockEntries, type LockEntry } from "@unlatch/core/lock/lockTimeline";
+import { getLockEntries, type LockEntry } from "@unlatch/core/lock/lockTimeline";
 import { reduceTracking, type TrackingInput } from "@unlatch/core/lock/trackingReducer";
 import type { TrackingState } from "@unlatch/core/lock/trackingState";
 import type { SessionRecord } from "@unlatch/core/sessions/sessionRecord";
+import { createLockHistory } from "./lockHistory";
 import type { Permissions } from "./permissions";
 import {
   createTrackingDocuments,
@@ -29,13 +30,14 @@ export type TrackingRepository = {
 };
 
 export function createTrackingRepository(
-  { ports, storage }: AccountContext,
+  context: AccountContext,
   profile: ProfileService,
 ): TrackingRepository {
+  const { ports, storage } = context;
   const { clock } = ports;
-  const { dataDocument, historyDocument } = createTrackingDocuments(storage);
+  const { dataDocument } = createTrackingDocuments(storage);
+  const lockHistory = createLockHistory(context);
   let data = INITIAL_TRACKING_DATA;
-  let lockHistory: LockEntry[] = [];
 
   function createLiveSession(startMs: number, source: SessionRecord["source"]): SessionRecord {
     return {
@@ -62,24 +64,17 @@ export function createTrackingRepository(
     data = nextData;
   }
 
-  async function extendLockHistory(entries: LockEntry[]): Promise<void> {
-    const nextHistory = entries.reduce(addLockEntry, lockHistory);
-    if (nextHistory === lockHistory) return;
-    await historyDocument.write(nextHistory);
-    lockHistory = nextHistory;
-  }
-
   return {
     async load() {
-      data = (await dataDocument.read()) ?? INITIAL_TRACKING_DATA;
-      lockHistory = (await historyDocument.read()) ?? [];
+      const [storedData] = await Promise.all([dataDocument.read(), lockHistory.load()]);
+      data = storedData ?? INITIAL_TRACKING_DATA;
     },
     getState: () => data.state,
     getPermissions: () => ({
       locationAccess: data.state.locationAccess,
       authorization: data.authorization,
     }),
-    getLockHistory: () => lockHistory,
+    getLockHistory: lockHistory.listEntries,
     appendToInbox: (entries) =>
       saveData({ ...data, inbox: [...data.inbox, ...entries.filter(isStorableEntry)] }),
     async commitInputs({ locationAccess, authorization }, command) {
@@ -97,7 +92,7 @@ export function createTrackingRepository(
         state = nextState;
       }
       await saveData({ inbox: [], state, authorization });
-      await extendLockHistory(lockEntries).catch(ports.reportError);
+      await lockHistory.addEntries(lockEntries);
     },
     previewCommand: (command) => reduceInput(data.state, command),
     clearUnrecordedSessions: () =>
