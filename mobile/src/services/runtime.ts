@@ -25,8 +25,11 @@ export function createRuntime(ports: Ports): Runtime {
   async function handleWakeWithoutAccount(received: ReceivedWake): Promise<void> {
     if (auth.store.getState().status === "signedOut") {
       // Monitoring outlives the process if stopping it failed at sign-out.
-      const { location } = ports;
-      await Promise.all([location.stopGeofence(), location.stopUpdates()]).catch(ports.reportError);
+      await Promise.all([
+        ports.location.stopGeofence(),
+        ports.location.stopUpdates(),
+        ports.lifecycle.setPeriodicWakesEnabled(false),
+      ]).catch(ports.reportError);
     } else if (received.wake.kind === "geofence") {
       deferredWakes.push(received);
     }

@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, describe, expect, it } from "vitest";
+import { afterAll, beforeAll, describe, expect, it, vi } from "vitest";
 import { createTestPhone, type TestPhone } from "../../support/testPhone";
 import { startTestServer, type TestServer } from "../../support/testServer";
 import { registerAccount } from "./registerAccount";
@@ -85,6 +85,32 @@ describe("signing out", () => {
     expect(phone.isShielded()).toBe(true);
   });
 
+  it("completes when the periodic task cannot be unregistered", async () => {
+    const { phone } = await createRegisteredPhone();
+    const { lifecycle } = phone.getRuntime().ports;
+    vi.spyOn(lifecycle, "setPeriodicWakesEnabled").mockRejectedValueOnce(new Error("Refused"));
+
+    await getAuth(phone).signOut();
+    await phone.deliverWake({ kind: "periodic" });
+
+    expectTrackingStopped(phone);
+  });
+
+  it("leaves alone an account that signed in while its requests were in flight", async () => {
+    const { phone } = await createRegisteredPhone();
+    let finishRequest = () => {};
+    vi.spyOn(phone.getAccount().api, "sendRequest").mockReturnValueOnce(
+      new Promise((resolve) => (finishRequest = resolve)),
+    );
+    const signOut = getAuth(phone).signOut();
+    await registerAccount(server, phone);
+
+    finishRequest();
+    await signOut;
+
+    expect(getAuthStatus(phone)).toBe("signedIn");
+  });
+
   it("stops a geofence that is left over", async () => {
     const { phone } = await createRegisteredPhone();
     const { geofence } = phone.store.getState();
@@ -159,6 +185,38 @@ describe("deleting the account", () => {
 
     expectTrackingStopped(phone);
     expectDeviceErased(phone);
+  });
+
+  it("leaves nothing behind when a sync and a crossing are in flight", async () => {
+    const { phone } = await createRegisteredPhone();
+    await takeTrip(phone);
+
+    const deletion = getAuth(phone).deleteAccount();
+    await Promise.all([deletion, phone.getAccount().sync("foreground"), phone.leaveHome()]);
+    await phone.advanceTime(5 * MINUTE_MS);
+
+    expectTrackingStopped(phone);
+    expectDeviceErased(phone);
+    expect(phone.reportedErrors).toEqual([]);
+  });
+
+  it("completes when the response is lost", async () => {
+    const { phone } = await createRegisteredPhone();
+    phone.network.loseNextResponse(/DELETE \/me$/);
+
+    await getAuth(phone).deleteAccount();
+
+    expectDeviceErased(phone);
+  });
+
+  it("does not mistake a revoked token for a deletion", async () => {
+    const { phone } = await createRegisteredPhone();
+    await phone.getAccount().api.sendRequest({ method: "POST", path: "/auth/logout" });
+    phone.network.loseNextResponse(/DELETE \/me$/);
+
+    await expect(getAuth(phone).deleteAccount()).rejects.toMatchObject({ status: 401 });
+
+    expect(getAuthStatus(phone)).toBe("tokenExpired");
   });
 
   it("changes nothing on the phone when the request fails", async () => {

@@ -26,7 +26,8 @@ export type AccountManager = {
   /** Loads the active account once. After a failed read, the next call tries again. */
   restoreAccount(): Promise<Account | null>;
   activateAccount(credential: TokenResponse): Promise<void>;
-  deactivateAccount(options: { shouldEraseData: boolean }): Promise<void>;
+  /** Does nothing if `userId` is given and another account has become active. */
+  deactivateAccount(options: { shouldEraseData: boolean; userId?: string }): Promise<void>;
 };
 
 export function createAccountManager(ports: Ports): AccountManager {
@@ -96,16 +97,16 @@ export function createAccountManager(ports: Ports): AccountManager {
     return active && createAccount(ports, active.userId, createCredentials(active.userId));
   }
 
-  async function deactivateAccount(shouldEraseData: boolean): Promise<void> {
+  async function deactivateAccount(shouldEraseData: boolean, userId?: string): Promise<void> {
     let account = await restoreAccount();
     if (shouldEraseData) account ??= await createUnloadedAccount();
-    if (account === null) return;
+    if (account === null || (userId !== undefined && account.userId !== userId)) return;
     await account.tracking.stopTracking();
-    await ports.lifecycle.setPeriodicWakesEnabled(false);
+    await ports.lifecycle.setPeriodicWakesEnabled(false).catch(ports.reportError);
     account.dispose();
     try {
       if (shouldEraseData) {
-        await ports.screenTime.deleteSelection(account.userId);
+        await ports.screenTime.deleteSelection(account.userId).catch(ports.reportError);
         await clearAccountStorage(ports.storage, account.userId);
       }
       // In this order, a kill between the two leaves the user signed out.
@@ -128,6 +129,7 @@ export function createAccountManager(ports: Ports): AccountManager {
     store,
     restoreAccount: () => enqueue(restoreAccount),
     activateAccount: (credential) => enqueue(activateAccount, credential),
-    deactivateAccount: ({ shouldEraseData }) => enqueue(deactivateAccount, shouldEraseData),
+    deactivateAccount: ({ shouldEraseData, userId }) =>
+      enqueue(deactivateAccount, shouldEraseData, userId),
   };
 }

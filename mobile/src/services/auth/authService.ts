@@ -1,8 +1,8 @@
 import * as authApi from "@/api/auth";
 import { createApiClient } from "@/api/client";
-import { deleteProfile } from "@/api/profile";
 import type { Ports } from "@/ports/ports";
 import type { LoginRequest, NewPasswordRequest } from "@unlatch/core/contract/auth";
+import { requestAccountDeletion } from "./accountDeletion";
 import { createAccountManager, type AccountManager } from "./accountManager";
 
 export type AuthService = Pick<AccountManager, "store" | "restoreAccount"> & {
@@ -52,14 +52,14 @@ export function createAuthService(ports: Ports): AuthService {
       await account.tracking.endSession();
       await Promise.allSettled([account.sessions.sync("locationWake")]);
       await Promise.allSettled([authApi.revokeToken(account.api)]);
-      await deactivateAccount({ shouldEraseData: false });
+      await deactivateAccount({ shouldEraseData: false, userId: account.userId });
     },
     eraseDeviceData: () => deactivateAccount({ shouldEraseData: true }),
     async deleteAccount() {
       const { account } = store.getState();
       if (account === null) return;
-      await deleteProfile(account.api);
-      await deactivateAccount({ shouldEraseData: true });
+      await requestAccountDeletion(account.api);
+      await deactivateAccount({ shouldEraseData: true, userId: account.userId });
     },
   };
 }
