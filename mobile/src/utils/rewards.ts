@@ -11,7 +11,7 @@ export const announcedProgressSchema = z.object({
   achievementCodes: z.array(z.string()),
 });
 
-export type AnnouncedProgress = z.infer<typeof announcedProgressSchema>;
+type AnnouncedProgress = z.infer<typeof announcedProgressSchema>;
 
 export type Reward = {
   xp: number;

@@ -3,7 +3,7 @@ import type { SessionView } from "@/services/sessions/types";
 import { useQuery } from "@tanstack/react-query";
 import { useStore } from "zustand";
 
-export type MonthSessions = {
+type MonthSessions = {
   sessions: SessionView[] | undefined;
   isUnreadable: boolean;
   reloadSessions: () => void;
