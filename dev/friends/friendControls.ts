@@ -3,8 +3,6 @@ import { createNudgeNotification } from "@/services/nudges/nudgeNotification";
 import type { NudgePayload } from "@unlatch/core/contract/pushGateway";
 import type { FriendAction, SentPush } from "./contract";
 
-export { FRIEND_ACTIONS, type FriendAction } from "./contract";
-
 /** The simulator's client of `devFriendRoutes`. Runs in a browser. */
 export type FriendControls = {
   /** Resolves to a sentence that says what happened, or why the backend refused. */

@@ -7,7 +7,7 @@ import { StyleSheet, View } from "react-native";
 export const GROUPED_LIST_PROPS = {
   contentContainerStyle: SCREEN_PADDING,
   keyboardShouldPersistTaps: "handled",
-  initialNumToRender: 8,
+  initialNumToRender: 6,
   windowSize: 5,
 } as const;
 

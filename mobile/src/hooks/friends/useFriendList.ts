@@ -1,9 +1,8 @@
-import { getFriendList } from "@/api/friends";
 import { useAccount } from "@/context/accountContext";
 import { useIsFocused } from "@react-navigation/native";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import type { FriendList } from "@unlatch/core/contract/friends";
-import { FRIEND_LIST_KEY } from "./queryKeys";
+import { createFriendListQuery } from "./friendListQuery";
 
 export const FRIEND_POLL_INTERVAL_MS = 15_000;
 
@@ -11,8 +10,7 @@ export const FRIEND_POLL_INTERVAL_MS = 15_000;
 export function useFriendList(): UseQueryResult<FriendList> {
   const { api } = useAccount();
   return useQuery({
-    queryKey: FRIEND_LIST_KEY,
-    queryFn: () => getFriendList(api),
+    ...createFriendListQuery(api),
     enabled: useIsFocused(),
     refetchInterval: FRIEND_POLL_INTERVAL_MS,
   });
