@@ -10,6 +10,13 @@ function assertHttpsApiUrl(apiUrl = ""): void {
   throw new Error(`A release build needs an HTTPS URL in EXPO_PUBLIC_API_URL, got "${apiUrl}"`);
 }
 
+const BUILD_PROPERTIES = {
+  // The app-shield module uses the usage events of Android 10.
+  android: { minSdkVersion: 29 },
+  // Without the scene life cycle, an app built with Xcode 27 crashes at launch on iOS 27.
+  ios: { enableSceneSupport: true },
+};
+
 const LOCATION_OPTIONS = {
   locationWhenInUsePermission:
     "Unlatch uses your location to set your home and to tell whether you are there. It stays on your phone.",
@@ -68,8 +75,7 @@ export default function createConfig(): ExpoConfig {
       permissions: ["android.permission.RECEIVE_BOOT_COMPLETED"],
     },
     plugins: [
-      // The app-shield module uses the usage events of Android 10.
-      ["expo-build-properties", { android: { minSdkVersion: 29 } }],
+      ["expo-build-properties", BUILD_PROPERTIES],
       "expo-apple-authentication",
       "expo-background-task",
       [
@@ -88,6 +94,7 @@ export default function createConfig(): ExpoConfig {
       ],
       ["react-native-device-activity", { appGroup: `group.${bundleId}` }],
       ["react-native-maps", { androidGoogleMapsApiKey: googleMapsKey }],
+      "./plugins/withBackgroundLaunch",
       "./plugins/withDataExtractionRules",
       "./plugins/withoutUnusedPermissions",
       "./plugins/withSingleTopLaunchMode",

@@ -2,6 +2,7 @@ import { existsSync, readFileSync } from "node:fs";
 import { createRequire } from "node:module";
 import path from "node:path";
 import { compareProperties, compareSets, findMissing } from "./comparisons";
+import { findSyntaxErrorLines } from "./sourceSyntax";
 
 // Node does not unwrap the default export of this CommonJS package in an import statement.
 const require = createRequire(import.meta.url);
@@ -49,11 +50,22 @@ function checkInfoPlist(projectDirectory: string): string[] {
     ...descriptionKeys
       .filter((key) => info[key].includes("$(PRODUCT_NAME)"))
       .map((key) => `Info.plist: ${key} has a plugin's default text`),
+    ...findMissing("Info.plist", Object.keys(info), ["UIApplicationSceneManifest"]),
     ...compareSets("UIBackgroundModes", info.UIBackgroundModes ?? [], BACKGROUND_MODES),
     ...compareProperties("Info.plist", info, {
       BGTaskSchedulerPermittedIdentifiers: ["com.expo.modules.backgroundtask.processing"],
     }),
   ];
+}
+
+function checkAppDelegate(projectDirectory: string): string[] {
+  const source = readFileSync(path.join(projectDirectory, "ios/Unlatch/AppDelegate.swift"), "utf8");
+  if (!source.includes("initializeReactHost(")) {
+    return ["AppDelegate.swift does not start the React host for a background launch"];
+  }
+  return findSyntaxErrorLines("swift", source).map(
+    (line) => `Syntax error at AppDelegate.swift:${line}`,
+  );
 }
 
 function checkTargets(projectDirectory: string, bundleId: string): string[] {
@@ -75,6 +87,7 @@ export function checkIosProject(projectDirectory: string, bundleId: string): str
   return [
     ...checkEntitlements(projectDirectory, bundleId),
     ...checkInfoPlist(projectDirectory),
+    ...checkAppDelegate(projectDirectory),
     ...checkTargets(projectDirectory, bundleId),
     ...compareProperties("PrivacyInfo.xcprivacy", privacyManifest, { NSPrivacyTracking: false }),
     ...compareProperties("Podfile properties", podProperties, { "ios.deploymentTarget": "18.0" }),
