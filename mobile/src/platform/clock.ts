@@ -1,11 +1,11 @@
 import type { Clock } from "@/ports/clock";
-import { formatISO } from "date-fns/formatISO";
 import { getCalendars } from "expo-localization";
+import { getLocalDay } from "./localDay";
 
 export const clock: Clock = {
   getTimeMs: () => Date.now(),
   getTimezone: () => getCalendars()[0].timeZone ?? "UTC",
-  getLocalDay: (timeMs) => formatISO(timeMs, { representation: "date" }),
+  getLocalDay,
   startTimer(delayMs, callback) {
     const timer = setTimeout(callback, delayMs);
     return () => clearTimeout(timer);
