@@ -1,8 +1,26 @@
-import { defineConfig } from "@playwright/test";
+import { defineConfig, type Project } from "@playwright/test";
 import { fileURLToPath } from "node:url";
 import { findChromium } from "./support/chromium";
 
+function createScreenshotProject(width: number, height: number): Project {
+  return {
+    name: `${width}x${height}`,
+    testDir: "../screenshots",
+    timeout: 300_000,
+    use: {
+      viewport: { width, height },
+      deviceScaleFactor: 2,
+      contextOptions: { reducedMotion: "reduce" },
+    },
+  };
+}
+
 export default defineConfig({
+  projects: [
+    { name: "behavior" },
+    createScreenshotProject(390, 844),
+    createScreenshotProject(320, 568),
+  ],
   testMatch: "*.spec.ts",
   globalSetup: fileURLToPath(new URL("support/exportApp.ts", import.meta.url)),
   fullyParallel: true,
