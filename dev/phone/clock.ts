@@ -29,6 +29,7 @@ export function createClock(
 ): SimulatedClock {
   // Timers follow the true time: changing the device's clock does not move them.
   const timers = new Set<Timer>();
+  let cachedDay: { timeMs: number; timezone: string; day: string } | undefined;
 
   function startTimer(delayMs: number, callback: () => void) {
     const timer = { dueMs: source.timeMs + Math.max(delayMs, 0), callback };
@@ -48,14 +49,21 @@ export function createClock(
     if (timeMs > source.timeMs) source.timeMs = timeMs;
   }
 
+  /** Caches the latest result, because `tzOffset` is slow and a wake asks for one time repeatedly. */
+  function getLocalDay(timeMs: number): string {
+    const { timezone } = store.getState();
+    if (cachedDay?.timeMs !== timeMs || cachedDay.timezone !== timezone) {
+      const offsetMs = tzOffset(timezone, new Date(timeMs)) * millisecondsInMinute;
+      cachedDay = { timeMs, timezone, day: new Date(timeMs + offsetMs).toISOString().slice(0, 10) };
+    }
+    return cachedDay.day;
+  }
+
   return {
     startTimer,
     getTimeMs: () => source.timeMs + store.getState().clockSkewMs,
     getTimezone: () => store.getState().timezone,
-    getLocalDay(timeMs) {
-      const offsetMin = tzOffset(store.getState().timezone, new Date(timeMs));
-      return new Date(timeMs + offsetMin * millisecondsInMinute).toISOString().slice(0, 10);
-    },
+    getLocalDay,
     setTimezone: (timezone) => store.setState({ timezone }),
     fireDueTimers: () => listDueTimers(source.timeMs).forEach(fireTimer),
     async advanceTime(durationMs) {

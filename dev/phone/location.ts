@@ -35,7 +35,6 @@ export function createLocation(
   store: PhoneStore,
   { app, clock, geofence, permissions }: Dependencies,
 ): SimulatedLocation {
-  let areReadingsWithheld = false;
   let readingCount = 0;
 
   function getAccess(): LocationAccess {
@@ -77,7 +76,7 @@ export function createLocation(
       },
       async getReading() {
         if (!canReadPosition()) throw new Error("Location is not authorized or is switched off");
-        return areReadingsWithheld ? new Promise<never>(() => {}) : takeReading();
+        return store.getState().areReadingsWithheld ? new Promise<never>(() => {}) : takeReading();
       },
       startUpdates: async () => store.setState({ areUpdatesRunning: true }),
       stopUpdates: async () => store.setState({ areUpdatesRunning: false }),
@@ -89,11 +88,9 @@ export function createLocation(
     },
     setPrecise: (isPrecise) => store.setState({ isPrecise }),
     setServicesEnabled: (areEnabled) => store.setState({ areLocationServicesEnabled: areEnabled }),
-    setReadingsWithheld(areWithheld) {
-      areReadingsWithheld = areWithheld;
-    },
+    setReadingsWithheld: (areReadingsWithheld) => store.setState({ areReadingsWithheld }),
     deliverUpdate() {
-      if (canReadPosition() && !areReadingsWithheld) injectReading();
+      if (canReadPosition() && !store.getState().areReadingsWithheld) injectReading();
     },
     getReadingCount: () => readingCount,
   };

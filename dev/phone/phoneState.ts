@@ -38,6 +38,7 @@ export type PhoneState = InstallationState & {
   position: Coordinates;
   accuracyM: number | null;
   areLocationServicesEnabled: boolean;
+  areReadingsWithheld: boolean;
   isAirplaneMode: boolean;
 };
 
@@ -69,6 +70,7 @@ export function createInitialState(timezone: string): PhoneState {
     position: HOME_POSITION,
     accuracyM: DEFAULT_ACCURACY_M,
     areLocationServicesEnabled: true,
+    areReadingsWithheld: false,
     isAirplaneMode: false,
   };
 }

@@ -110,7 +110,7 @@ export function createSimulatedPhone(options: PhoneOptions): SimulatedPhone {
   }
 
   clock.repeatWhile(
-    (state) => state.areUpdatesRunning,
+    (state) => state.areUpdatesRunning && !state.areReadingsWithheld,
     locationUpdateIntervalMs,
     location.deliverUpdate,
   );

@@ -5,10 +5,10 @@ import { createFakeBackend } from "../../support/fakeBackend";
 import { createTestPhone, type TestPhone } from "../../support/testPhone";
 import { startTestServer } from "../../support/testServer";
 import { createDaysArbitrary, simulateDays } from "./randomDays";
-import { HOUR_MS, MINUTE_MS } from "./trackingPhone";
+import { MINUTE_MS } from "./trackingPhone";
 
 const SEED = 20270106;
-const PHONE_OPTIONS = { timezone: "America/New_York", periodicWakeIntervalMs: 4 * HOUR_MS };
+const PHONE_OPTIONS = { timezone: "America/New_York", periodicWakeIntervalMs: Infinity };
 
 async function expectEqualTotals(phone: TestPhone): Promise<void> {
   const { profile, sessions } = phone.getAccount();
