@@ -116,6 +116,11 @@ describe("coming home", () => {
     expect(runSteps(steps, away).side).toBe("home");
   });
 
+  it("is confirmed by a clear reading and one at the edge", () => {
+    const steps = [sendReading(100, 150, indoors), sendReading(110, 185, indoors)];
+    expect(runSteps(steps, away).side).toBe("home");
+  });
+
   it("is not confirmed by two readings at the edge", () => {
     const steps = [sendReading(100, 185, indoors), sendReading(110, 185, indoors)];
     expect(runSteps(steps, away).side).toBe("away");
@@ -132,6 +137,7 @@ describe("an ignored input", () => {
     ["stale", sendReading(200, 400, { timestampMs: 20_000 })],
     ["futureTimestamp", sendReading(20, 400, { timestampMs: 600_000 })],
     ["unknownAccuracy", sendReading(20, 400, { accuracyM: null })],
+    ["atEdge", sendReading(20, 210)],
     ["atEdge", sendReading(20, 185, { accuracyM: 65 })],
     ["inconclusive", sendReading(20, 480, { accuracyM: 250 })],
     ["notNewer", sendReading(10.5, 400)],

@@ -63,9 +63,11 @@ function isOutdated(presence: Presence, side: Side, timestampMs: number): boolea
   return pending?.confirmAtMs ? timestampMs < pending.confirmAtMs - DWELL_MS : false;
 }
 
-/** An edge reading can be one of the two readings of a crossing. It counts for nothing else. */
+/** An edge reading can be one of the two readings of a crossing, but never the one that unlocks. */
 function canCountEdgeReading(presence: Presence, side: Side): boolean {
-  return !matchesCurrentSide(presence, side) && presence.pending?.firstReading !== "edge";
+  if (matchesCurrentSide(presence, side)) return false;
+  const firstReading = presence.pending?.firstReading ?? null;
+  return firstReading === null || (firstReading === "clear" && side === "home");
 }
 
 function countReading(presence: Presence, reading: UsableReading, atMs: number): Presence {
