@@ -34,6 +34,22 @@ test("a finished session announces its XP, level and character", async ({ backen
   await expect(phone.app.getByText("New character: Ember")).toBeVisible();
 });
 
+test("trips made while the app was closed are announced together", async ({ backend, phone }) => {
+  await phone.signInAs(await backend.addUser({ username: "sam" }));
+  await expect(phone.app.getByText("No sessions yet")).toBeVisible();
+  await phone.killApp();
+
+  for (const durationMin of [45, 25]) {
+    await phone.leaveHome();
+    await phone.skipMinutes(durationMin);
+    await phone.returnHome();
+    await phone.skipMinutes(10);
+  }
+  await phone.openApp();
+
+  await expect(phone.app.getByText("Your latest sessions+100 XP")).toBeVisible();
+});
+
 test("a dismissed announcement stays dismissed after a relaunch", async ({ backend, phone }) => {
   await phone.signInAs(await backend.addUser({ username: "sam" }));
   await completeTrip(phone, 45);

@@ -1,4 +1,4 @@
-import { millisecondsInDay } from "date-fns/constants";
+import { millisecondsInDay, minutesInDay } from "date-fns/constants";
 import { openSettings, openTab, pressButton } from "../browser/support/appPage";
 import { test } from "../browser/support/fixtures";
 import { captureWithText } from "./captureScreen";
@@ -40,6 +40,16 @@ test("long names and large numbers", async ({ backend, phone }) => {
   await captureWithText(phone, "board-large", "Your rank");
   await pressButton(phone, /^Rank 2/);
   await captureWithText(phone, "friend-profile-large", "Side by side");
+});
+
+test("a return after a month", async ({ phone }) => {
+  await phone.signInAsDemo();
+  await phone.killApp();
+  for (let dayCount = 0; dayCount < 31; dayCount++) await phone.skipMinutes(minutesInDay);
+  await phone.openApp();
+  await captureWithText(phone, "home-returning", "Saturday, February 20");
+  await openTab(phone, "Board");
+  await captureWithText(phone, "board-returning", "Mon, Feb 15");
 });
 
 test("a slow backend", async ({ phone }) => {

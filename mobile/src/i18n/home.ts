@@ -33,6 +33,7 @@ export const homeText = {
   formatTrainedDay: (day: string): string => `${day}, trained`,
   reward: {
     title: "Session complete",
+    combinedTitle: "Your latest sessions",
     formatLevel: (level: number): string => `You reached level ${level}`,
     formatAchievement: (name: string): string => `New achievement: ${name}`,
     formatCharacter: (name: string): string => `New character: ${name}`,

@@ -27,9 +27,19 @@ function RewardLine({ icon, label }: { icon: ReactNode; label: string }): ReactN
   );
 }
 
-type RewardCardProps = { reward: Reward; characterId: string; onDismiss: () => void };
+type RewardCardProps = {
+  reward: Reward;
+  isFromOneSession: boolean;
+  characterId: string;
+  onDismiss: () => void;
+};
 
-export function RewardCard({ reward, characterId, onDismiss }: RewardCardProps): ReactNode {
+export function RewardCard({
+  reward,
+  isFromOneSession,
+  characterId,
+  onDismiss,
+}: RewardCardProps): ReactNode {
   return (
     <Animated.View entering={FadeInUp}>
       <Card aria-live="polite" style={getTintStyle("green")}>
@@ -37,7 +47,7 @@ export function RewardCard({ reward, characterId, onDismiss }: RewardCardProps):
           <CharacterArt characterId={characterId} size={56} />
           <View style={styles.fill}>
             <AppText variant="label" tone="green">
-              {text.title}
+              {isFromOneSession ? text.title : text.combinedTitle}
             </AppText>
             <AppText variant="title">+{formatXp(reward.xp)}</AppText>
           </View>

@@ -22,7 +22,7 @@ import { SetupBanners } from "./SetupBanners";
 export function HomeScreen({ navigation }: TabScreenProps<"Home">): ReactNode {
   const { displayName, characterId, dailyGoalMin } = useProfile();
   const { lock, pendingCrossing, liveSession } = useTracking();
-  const { today, progress } = useSessions();
+  const { today, progress, latestSession } = useSessions();
   const { reward, dismissReward } = useReward();
   const isOnline = useIsOnline();
   const nowMs = useCurrentTimeMs(liveSession || lock.state === "paused" ? 1000 : null);
@@ -49,7 +49,14 @@ export function HomeScreen({ navigation }: TabScreenProps<"Home">): ReactNode {
         onPause={() => navigation.navigate("Pause")}
       />
       <SetupBanners onNavigate={(route) => navigation.navigate(route)} />
-      {reward && <RewardCard reward={reward} characterId={characterId} onDismiss={dismissReward} />}
+      {reward && (
+        <RewardCard
+          reward={reward}
+          isFromOneSession={reward.xp === latestSession?.xp}
+          characterId={characterId}
+          onDismiss={dismissReward}
+        />
+      )}
       <GoalCard
         countedMin={progress.todayMin}
         provisionalMin={liveSession?.day === today ? liveMin : 0}
