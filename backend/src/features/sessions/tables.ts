@@ -56,17 +56,28 @@ export const sessions = pgTable(
 );
 
 /** A user has no row until their first session is stored, so read it with a left join. */
-export const userProgress = pgTable("user_progress", {
-  userId: createUserIdColumn().primaryKey(),
-  checkpoint: jsonb().$type<ProgressState>().notNull(),
-  // Copied from `checkpoint`, so that a list of 200 friends does not parse 200 checkpoints.
-  totalXp: integer().notNull(),
-  latestStreak: jsonb().$type<Streak>(),
-  /** When the user's oldest live session reaches 8 hours. Null when no session is live. */
-  autoEndAt: timestamptz(),
-  /** The highest `revision` of the user's sessions. */
-  revision: bigint({ mode: "number" }).notNull(),
-});
+export const userProgress = pgTable(
+  "user_progress",
+  {
+    userId: createUserIdColumn().primaryKey(),
+    checkpoint: jsonb().$type<ProgressState>().notNull(),
+    // Copied from `checkpoint`, so that a list of 200 friends does not parse 200 checkpoints.
+    totalXp: integer().notNull(),
+    latestStreak: jsonb().$type<Streak>(),
+    /** When the user's oldest live session reaches 8 hours. Null when no session is live. */
+    autoEndAt: timestamptz(),
+    /** The highest `revision` of the user's sessions. */
+    revision: bigint({ mode: "number" }).notNull(),
+    /** The user's rows in `sessions`, discarded ones included. */
+    sessionCount: integer().notNull().default(0),
+  },
+  (table) => [
+    // Lets the board find the members who are training without reading these wide rows.
+    index("user_progress_live_index")
+      .on(table.userId, table.autoEndAt)
+      .where(sql`${table.autoEndAt} is not null`),
+  ],
+);
 
 /** A week without XP has no row. */
 export const weeklyScores = pgTable(
@@ -78,7 +89,11 @@ export const weeklyScores = pgTable(
     /** The end of the session that brought the week to `xp`. The earlier one wins a tie. */
     reachedAt: timestamptz().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.weekStart] })],
+  (table) => [
+    primaryKey({ columns: [table.userId, table.weekStart] }),
+    // Keeps the scores of one week on adjacent pages, however many weeks the table holds.
+    index("weekly_scores_board_index").on(table.weekStart, table.userId, table.xp, table.reachedAt),
+  ],
 );
 
 export const achievements = pgTable(
