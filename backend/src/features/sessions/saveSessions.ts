@@ -16,6 +16,7 @@ import {
   upsertSessions,
   upsertWeeklyScores,
 } from "./progressWrites";
+import { findExcessIds, insertLimitRefusals } from "./sessionLimit";
 import {
   readAffectedSessions,
   readAllSessions,
@@ -40,11 +41,8 @@ async function applyChanges(
   userId: string,
   changedSessions: SessionRecord[],
   affectedSessions: Map<string, StoredSession>,
+  previous: typeof userProgress.$inferSelect | undefined,
 ): Promise<void> {
-  const [previous] = await transaction
-    .select()
-    .from(userProgress)
-    .where(eq(userProgress.userId, userId));
   const checkpoint = previous?.checkpoint ?? INITIAL_PROGRESS;
   const revision = previous?.revision ?? 0;
 
@@ -64,12 +62,14 @@ async function applyChanges(
   else await upsertWeeklyScores(transaction, userId, fold.weeklyScores);
   await insertUnlocks(transaction, userId, fold);
 
+  const newSessions = changedSessions.filter(({ id }) => !affectedSessions.has(id));
   const progress = {
     checkpoint: fold.progress,
     totalXp: fold.progress.totalXp,
     latestStreak: getLatestStreak(fold.progress),
     autoEndAt: getAutoEndAt(current.values()),
     revision: revision + rows.length,
+    sessionCount: (previous?.sessionCount ?? 0) + newSessions.length,
   };
   await transaction
     .insert(userProgress)
@@ -93,7 +93,13 @@ export function saveSessions(
 
     const sessionIds = uploads.map((upload) => upload.id);
     const { ownSessions, foreignIds } = await readAffectedSessions(transaction, userId, sessionIds);
-    const { results, changedSessions } = mergeUploadBatch(uploads, {
+    const [progress] = await transaction
+      .select()
+      .from(userProgress)
+      .where(eq(userProgress.userId, userId));
+    const excessIds = findExcessIds(sessionIds, ownSessions, progress?.sessionCount ?? 0);
+    const storableUploads = uploads.filter(({ id }) => !excessIds.has(id));
+    const { results, changedSessions } = mergeUploadBatch(storableUploads, {
       nowMs: clock.getTimeMs(),
       storedSessions: ownSessions,
       isOwnedByOtherUser: (sessionId) => foreignIds.has(sessionId),
@@ -101,8 +107,8 @@ export function saveSessions(
         isValidTimezone(timezone) ? getDayInTimezone(timeMs, timezone) : null,
     });
     if (changedSessions.length > 0) {
-      await applyChanges(transaction, userId, changedSessions, ownSessions);
+      await applyChanges(transaction, userId, changedSessions, ownSessions, progress);
     }
-    return results;
+    return insertLimitRefusals(results, sessionIds, excessIds);
   });
 }
