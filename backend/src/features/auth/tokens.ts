@@ -5,6 +5,7 @@ import { hash, randomBytes } from "node:crypto";
 import type { ServerContext } from "../../common/context";
 import { UnauthorizedError } from "../../common/errors";
 import type { QueryRunner } from "../../data/database";
+import { users } from "../users/tables";
 import { accessTokens } from "./tables";
 
 declare module "fastify" {
@@ -12,6 +13,8 @@ declare module "fastify" {
   interface FastifyRequest {
     /** Set on authenticated routes. */
     userId: string;
+    /** Set on authenticated routes. Read with the token, which saves those routes a query. */
+    userTimezone: string;
   }
 }
 
@@ -48,8 +51,13 @@ export async function revokeUserTokens(db: QueryRunner, userId: string): Promise
 
 export function createAuthenticationHook({ db, clock }: ServerContext): onRequestAsyncHookHandler {
   const findToken = db
-    .select({ userId: accessTokens.userId, expiresAt: accessTokens.expiresAt })
+    .select({
+      userId: accessTokens.userId,
+      expiresAt: accessTokens.expiresAt,
+      timezone: users.timezone,
+    })
     .from(accessTokens)
+    .innerJoin(users, eq(users.id, accessTokens.userId))
     .where(eq(accessTokens.tokenHash, sql.placeholder("tokenHash")))
     .prepare("find_token");
 
@@ -59,6 +67,7 @@ export function createAuthenticationHook({ db, clock }: ServerContext): onReques
     const nowMs = clock.getTimeMs();
     if (!token || token.expiresAt.getTime() <= nowMs) throw createInvalidTokenError();
     request.userId = token.userId;
+    request.userTimezone = token.timezone;
 
     const expiresAt = new Date(nowMs + TOKEN_LIFETIME_MS);
     if (expiresAt.getTime() - token.expiresAt.getTime() > RENEWAL_INTERVAL_MS) {

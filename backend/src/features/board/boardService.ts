@@ -7,7 +7,7 @@ import { userProgress, weeklyScores } from "../sessions/tables";
 import { users } from "../users/tables";
 import { getViewerWeekStart } from "./viewerWeek";
 
-type BoardService = { getWeeklyBoard(viewerId: string): Promise<Board> };
+type BoardService = { getWeeklyBoard(viewerId: string, viewerTimezone: string): Promise<Board> };
 
 export function createBoardService(context: ServerContext): BoardService {
   const viewerIdParameter = sql.placeholder("viewerId");
@@ -43,8 +43,8 @@ export function createBoardService(context: ServerContext): BoardService {
     .prepare("select_ranked_members");
 
   return {
-    async getWeeklyBoard(viewerId) {
-      const weekStart = await getViewerWeekStart(context, viewerId);
+    async getWeeklyBoard(viewerId, viewerTimezone) {
+      const weekStart = getViewerWeekStart(context, viewerTimezone);
       const rows = await readWithAutoEnd(context, () =>
         selectRankedMembers.execute({ viewerId, weekStart }),
       );

@@ -5,7 +5,9 @@ import { createBoardService } from "./boardService";
 export const boardRoutes: FeaturePlugin = async (app, { context }) => {
   const { getWeeklyBoard } = createBoardService(context);
 
-  app.get("/board/week", { schema: { response: { 200: boardSchema } } }, ({ userId }) =>
-    getWeeklyBoard(userId),
+  app.get(
+    "/board/week",
+    { schema: { response: { 200: boardSchema } } },
+    ({ userId, userTimezone }) => getWeeklyBoard(userId, userTimezone),
   );
 };

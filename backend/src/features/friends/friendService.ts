@@ -75,15 +75,15 @@ export async function getFriendList(context: ServerContext, userId: string): Pro
 
 export async function getFriendProfile(
   context: ServerContext,
-  viewerId: string,
+  viewer: { id: string; timezone: string },
   friendId: string,
 ): Promise<FriendProfile> {
   const { db, clock } = context;
-  const weekStart = await getViewerWeekStart(context, viewerId);
+  const weekStart = getViewerWeekStart(context, viewer.timezone);
   const [friend] = await db
     .select({ person: PERSON_COLUMNS, timezone: users.timezone, weeklyXp: weeklyScores.xp })
     .from(users)
-    .innerJoin(friendships, matchAcceptedPair(viewerId, friendId))
+    .innerJoin(friendships, matchAcceptedPair(viewer.id, friendId))
     .leftJoin(
       weeklyScores,
       and(eq(weeklyScores.userId, users.id), eq(weeklyScores.weekStart, weekStart)),
@@ -94,7 +94,7 @@ export async function getFriendProfile(
   const [progress, recentDays, nudgeCooldownMs] = await Promise.all([
     getUserProgress(context, { id: friendId, timezone: friend.timezone }),
     listSessionDays(db, friendId, getFirstRecentDay(weekStart)),
-    getNudgeCooldownMs(db, viewerId, friendId, clock.getTimeMs()),
+    getNudgeCooldownMs(db, viewer.id, friendId, clock.getTimeMs()),
   ]);
   return {
     ...friend.person,

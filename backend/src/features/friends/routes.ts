@@ -22,7 +22,8 @@ export const friendRoutes: FeaturePlugin = async (app, { context }) => {
   app.get(
     "/friends/:userId",
     { schema: { params: userParamsSchema, response: { 200: friendProfileSchema } } },
-    ({ userId, params }) => getFriendProfile(context, userId, params.userId),
+    ({ userId, userTimezone, params }) =>
+      getFriendProfile(context, { id: userId, timezone: userTimezone }, params.userId),
   );
 
   app.delete(
