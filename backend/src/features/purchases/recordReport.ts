@@ -1,5 +1,6 @@
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import { isDeepStrictEqual } from "node:util";
+import { lockKey } from "../../data/advisoryLock";
 import type { Database, QueryRunner } from "../../data/database";
 import { lockUsers } from "../users/userLock";
 import { resetUnownedCharacter } from "./entitlements";
@@ -14,8 +15,7 @@ async function lockPurchase(
   transaction: QueryRunner,
   { store, environment, purchaseKey }: StoreReport,
 ): Promise<Purchase | undefined> {
-  const lockName = `purchase:${store}:${environment}:${purchaseKey}`;
-  await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`);
+  await lockKey(transaction, `purchase:${store}:${environment}:${purchaseKey}`);
   const [purchase] = await transaction
     .select()
     .from(purchases)

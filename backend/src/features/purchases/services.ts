@@ -1,7 +1,6 @@
 import { createPrivateKey, X509Certificate, type KeyObject } from "node:crypto";
-import { readFileSync } from "node:fs";
 import { z } from "zod";
-import { parseSettings } from "../../common/settings";
+import { createFileSchema, parseSettings } from "../../common/settings";
 
 export type AppStoreSettings = {
   bundleId: string;
@@ -20,18 +19,6 @@ export type GooglePlaySettings = {
 
 /** The routes of a store without settings respond 503. */
 export type PurchaseServices = { appStore?: AppStoreSettings; googlePlay?: GooglePlaySettings };
-
-/** Returns a schema that reads the file at a path and converts it with `parseContents`. */
-function createFileSchema<Value>(description: string, parseContents: (contents: Buffer) => Value) {
-  return z.string().transform((path, context) => {
-    try {
-      return parseContents(readFileSync(path));
-    } catch {
-      context.addIssue(`cannot read "${path}" as ${description}`);
-      return z.NEVER;
-    }
-  });
-}
 
 const serviceAccountKeySchema = z.object({ client_email: z.string(), private_key: z.string() });
 
