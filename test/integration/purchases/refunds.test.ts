@@ -13,6 +13,7 @@ import {
   type AppStoreServer,
 } from "../../support/appStore";
 import { WEDNESDAY_NOON_MS, type TestUser } from "../../support/testServer";
+import { createRepurchase } from "./repurchase";
 
 let server: AppStoreServer;
 let payer: TestUser;
@@ -156,9 +157,9 @@ describe("buying again after a refund", () => {
 
   test("grants to the account that paid the second time", async () => {
     const { refund } = await buyAndRefund(payer);
-    const overrides = { transactionId: "2", appAccountToken: otherUser.id };
+    const repurchase = { ...createRepurchase(refund), appAccountToken: otherUser.id };
 
-    await server.postNotification("ONE_TIME_CHARGE", createLaterVersion(refund, overrides));
+    await server.postNotification("ONE_TIME_CHARGE", repurchase);
 
     expect(await getOwnedProductIds(otherUser)).toEqual([PRO]);
   });

@@ -6,6 +6,8 @@ export type Purchase = typeof purchases.$inferSelect;
 export type StoreReport = Omit<Purchase, "userId" | "claimedAt" | "refundVersion"> & {
   /** The account that was signed in at payment. It may since have been deleted. */
   namedUserId: string | null;
+  /** Apple's `revocationDate`. */
+  revokedAtMs?: number;
   isRefundReversal?: boolean;
 };
 
@@ -13,6 +15,7 @@ export type StoreReport = Omit<Purchase, "userId" | "claimedAt" | "refundVersion
 export type Claim = { userId: string; tappedAt: Date | null };
 
 function createUnownedPurchase(report: StoreReport): Purchase {
+  const refundVersion = Math.min(report.revokedAtMs ?? report.version, report.version);
   return {
     store: report.store,
     environment: report.environment,
@@ -22,39 +25,61 @@ function createUnownedPurchase(report: StoreReport): Purchase {
     purchasedAt: report.purchasedAt,
     status: report.status,
     version: report.version,
-    refundVersion: null,
+    refundVersion: report.status === "revoked" ? refundVersion : null,
     userId: null,
     claimedAt: null,
   };
 }
 
-/** Reports arrive in any order. The highest version decides, and a revocation wins a tie. */
-function applyStatus(purchase: Purchase, report: StoreReport): Purchase {
-  const isRevocation = report.status === "revoked";
-  const refundVersion = isRevocation
-    ? Math.max(purchase.refundVersion ?? 0, report.version)
-    : purchase.refundVersion;
-  const isNewer =
-    report.version > purchase.version || (report.version === purchase.version && isRevocation);
-  if (!isNewer) return { ...purchase, refundVersion };
+/** True when `paid` is a second payment, made after `refunded` was refunded. */
+function isRepurchase(paid: Purchase, refunded: Purchase): boolean {
+  // Google gives each payment its own key.
+  if (paid.store !== "apple") return false;
+  if (paid.status !== "active" || paid.purchasedAt === null) return false;
+  if (refunded.status !== "revoked" || refunded.refundVersion === null) return false;
+  return (
+    paid.transactionId !== refunded.transactionId &&
+    paid.version > refunded.refundVersion &&
+    paid.purchasedAt.getTime() > refunded.refundVersion
+  );
+}
 
-  const updated: Purchase = {
-    ...purchase,
-    productId: report.productId ?? purchase.productId,
-    transactionId: report.transactionId ?? purchase.transactionId,
-    purchasedAt: purchase.purchasedAt ?? report.purchasedAt,
-    status: report.status,
-    version: report.version,
-    refundVersion,
+/**
+ * Reports arrive in any order. A repurchase follows its refund, whichever was signed last.
+ * Otherwise the highest version decides, and a revocation wins a tie.
+ */
+function isNewer(reported: Purchase, stored: Purchase): boolean {
+  if (isRepurchase(reported, stored)) return true;
+  if (isRepurchase(stored, reported)) return false;
+  if (reported.version === stored.version) return reported.status === "revoked";
+  return reported.version > stored.version;
+}
+
+function applyStatus(stored: Purchase, report: StoreReport): Purchase {
+  const reported = createUnownedPurchase(report);
+  const isSameTransaction = reported.transactionId === stored.transactionId;
+  const refundVersion =
+    reported.refundVersion === null
+      ? stored.refundVersion
+      : Math.max(stored.refundVersion ?? 0, reported.refundVersion);
+  if (!isNewer(reported, stored)) {
+    // An older refund of a transaction that is active has been reversed.
+    return stored.status === "active" && isSameTransaction ? stored : { ...stored, refundVersion };
+  }
+  // The refunded account has no claim to the new payment.
+  if (isRepurchase(reported, stored)) return { ...reported, refundVersion };
+
+  const isReactivation = stored.status === "revoked" && reported.status === "active";
+  const isRefundReversal = isReactivation && (report.isRefundReversal || isSameTransaction);
+  return {
+    ...stored,
+    productId: reported.productId ?? stored.productId,
+    transactionId: reported.transactionId ?? stored.transactionId,
+    purchasedAt: reported.purchasedAt ?? stored.purchasedAt,
+    status: reported.status,
+    version: reported.version,
+    refundVersion: isRefundReversal ? null : refundVersion,
   };
-  const isReactivation = purchase.status === "revoked" && !isRevocation;
-  if (!isReactivation) return updated;
-
-  const isRefundReversal =
-    report.isRefundReversal || report.transactionId === purchase.transactionId;
-  if (isRefundReversal) return { ...updated, refundVersion: null };
-  // A new payment reuses the key. The refunded account has no claim to it.
-  return { ...updated, purchasedAt: report.purchasedAt, userId: null, claimedAt: null };
 }
 
 /** The latest tap moves a purchase. Anything else can only assign an unowned one. */

@@ -23,7 +23,7 @@ export const purchases = pgTable(
     status: text({ enum: ["pending", "active", "revoked"] }).notNull(),
     /** Orders the store's reports: Apple's `signedDate`, or the rank of Google's state. */
     version: bigint({ mode: "number" }).notNull(),
-    /** The `version` of the last refund. A proof at or below it cannot claim the purchase. */
+    /** The `version` at which the last refund took effect. No proof up to it can claim the row. */
     refundVersion: bigint({ mode: "number" }),
   },
   (table) => [

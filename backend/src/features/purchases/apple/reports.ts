@@ -13,7 +13,7 @@ const transactionSchema = productSchema.extend({
   transactionId: z.string().min(1),
   purchaseDate: z.number(),
   signedDate: z.number(),
-  revocationDate: z.number().nullish(),
+  revocationDate: z.number().transform(Math.floor).nullish(),
   appAccountToken: z.string().nullish(),
 });
 
@@ -39,6 +39,7 @@ function parseTransaction(payload: unknown): StoreReport | null {
     purchasedAt: new Date(transaction.purchaseDate),
     status: typeof transaction.revocationDate === "number" ? "revoked" : "active",
     version: Math.floor(transaction.signedDate),
+    revokedAtMs: transaction.revocationDate ?? undefined,
     namedUserId: idSchema.safeParse(transaction.appAccountToken).data ?? null,
   };
 }
