@@ -23,6 +23,13 @@ async function getLoginStatus(email: string) {
   return (await sendRequest("POST", "/auth/login", { email, password: PASSWORD })).statusCode;
 }
 
+async function failLogins(count: number, email: string, remoteAddress: string) {
+  const payload = { email, password: "wrong" };
+  for (let index = 0; index < count; index++) {
+    await server.app.inject({ method: "POST", url: "/auth/login", payload, remoteAddress });
+  }
+}
+
 test("50 sign-ups from one IP address succeed", async () => {
   for (let index = 0; index < 50; index++) {
     const response = await submitNewPassword("/auth/register", `member${index}@example.com`);
@@ -49,6 +56,26 @@ test("ten wrong passwords block login until the password is reset", async () => 
 
   await submitNewPassword("/auth/reset", email);
   expect(await getLoginStatus(email)).toBe(200);
+});
+
+test("wrong passwords from another IP address do not lock the owner out", async () => {
+  const email = "owner@example.com";
+  await submitNewPassword("/auth/register", email);
+
+  await failLogins(AUTH_RATE_LIMITS.loginsPerEmail.points, email, "198.51.100.9");
+
+  expect(await getLoginStatus(email)).toBe(200);
+});
+
+test("the limit per email applies to every IP address", async () => {
+  const email = "distributed@example.com";
+  await submitNewPassword("/auth/register", email);
+  const limit = AUTH_RATE_LIMITS.loginsPerEmail;
+  await createRateLimiter(server.context, limit).consumePoints(email, limit.points - 1);
+
+  await failLogins(1, email, "198.51.100.10");
+
+  expect(await getLoginStatus(email)).toBe(429);
 });
 
 test("successful logins do not count against the email's limit", async () => {

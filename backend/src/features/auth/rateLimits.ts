@@ -8,7 +8,13 @@ export const AUTH_RATE_LIMITS = {
   codesPerEmail: { name: "code-email", points: 5, durationSeconds: QUARTER_HOUR_SECONDS },
   dailyCodesPerEmail: { name: "code-email-daily", points: 20, durationSeconds: secondsInDay },
   signInsPerIp: { name: "sign-in-ip", points: 600, durationSeconds: secondsInHour },
-  loginsPerEmail: { name: "login-email", points: 10, durationSeconds: QUARTER_HOUR_SECONDS },
+  loginsPerEmailAndIp: {
+    name: "login-email-ip",
+    points: 10,
+    durationSeconds: QUARTER_HOUR_SECONDS,
+  },
+  // More than one IP address can use up, so that a stranger's guesses do not lock the owner out.
+  loginsPerEmail: { name: "login-email", points: 100, durationSeconds: secondsInHour },
   smsPerIp: { name: "sms-ip", points: 60, durationSeconds: secondsInHour },
   smsPerUser: { name: "sms-user", points: 5, durationSeconds: secondsInHour },
   smsPerNumber: { name: "sms-number", points: 10, durationSeconds: secondsInDay },

@@ -18,8 +18,14 @@ export const authRoutes: FeaturePlugin = async (app, { context }) => {
   const codesPerEmail = createRateLimiter(context, AUTH_RATE_LIMITS.codesPerEmail);
   const dailyCodesPerEmail = createRateLimiter(context, AUTH_RATE_LIMITS.dailyCodesPerEmail);
   const signInsPerIp = createRateLimiter(context, AUTH_RATE_LIMITS.signInsPerIp);
+  const loginsPerEmailAndIp = createRateLimiter(context, AUTH_RATE_LIMITS.loginsPerEmailAndIp);
   const loginsPerEmail = createRateLimiter(context, AUTH_RATE_LIMITS.loginsPerEmail);
   await startCleanupWorker(context);
+
+  async function resetLoginLimits(email: string, ip: string): Promise<void> {
+    await loginsPerEmailAndIp.resetPoints(`${email} ${ip}`);
+    await loginsPerEmail.resetPoints(email);
+  }
 
   app.post(
     "/auth/code",
@@ -48,7 +54,7 @@ export const authRoutes: FeaturePlugin = async (app, { context }) => {
     async ({ ip, body }) => {
       await signInsPerIp.consumePoints(ip);
       const response = await resetPassword(context, body);
-      await loginsPerEmail.resetPoints(body.email);
+      await resetLoginLimits(body.email, ip);
       return response;
     },
   );
@@ -58,9 +64,10 @@ export const authRoutes: FeaturePlugin = async (app, { context }) => {
     { schema: { body: loginRequestSchema, response: { 200: tokenResponseSchema } } },
     async ({ ip, body }) => {
       await signInsPerIp.consumePoints(ip);
+      await loginsPerEmailAndIp.consumePoints(`${body.email} ${ip}`);
       await loginsPerEmail.consumePoints(body.email);
       const response = await logInWithPassword(context, body);
-      await loginsPerEmail.resetPoints(body.email);
+      await resetLoginLimits(body.email, ip);
       return response;
     },
   );
