@@ -13,8 +13,13 @@ function isProxyList(text: string): boolean {
   return text.split(",").every((proxy) => proxySchema.safeParse(proxy.trim()).success);
 }
 
+function isPostgresUrl(text: string): boolean {
+  // The driver also accepts an empty host, as in postgres://user@/database?host=/run/postgresql.
+  return /^postgres(ql)?:\/\//.test(text) && URL.canParse(text.replace("@/", "@localhost/"));
+}
+
 const settingsSchema = z.object({
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: "must be a postgres:// URL" }),
+  DATABASE_URL: z.string().trim().refine(isPostgresUrl, "must be a postgres:// URL"),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).optional(),
   SMTP_URL: z.url({
     protocol: /^smtps?$/,

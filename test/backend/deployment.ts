@@ -91,6 +91,7 @@ export async function createDeployment() {
   return {
     database,
     inbox: smtp.inbox,
+    settings,
     spawnInstance: (overrides: Record<string, string> = {}) =>
       spawnBundle(bundlePath, { ...settings, ...overrides }),
     /** Returns the new account's token. */

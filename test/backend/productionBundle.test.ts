@@ -1,7 +1,8 @@
 import { afterAll, expect, test } from "vitest";
 import { createDeployment, POLL_OPTIONS, UNDELIVERABLE_EMAIL } from "./deployment";
 
-const { database, inbox, spawnInstance, registerAccount, close } = await createDeployment();
+const { database, inbox, settings, spawnInstance, registerAccount, close } =
+  await createDeployment();
 afterAll(close);
 
 test("an account registers with a code sent by SMTP", async () => {
@@ -24,6 +25,24 @@ test("a recipient that the SMTP server refuses gets a 503 and is not logged", as
   expect(response.status).toBe(503);
   await expect.poll(instance.getOutput, POLL_OPTIONS).toContain("SMTP delivery failed");
   expect(instance.getOutput()).not.toContain(UNDELIVERABLE_EMAIL);
+});
+
+test("a failed SMTP connection is logged with its cause", async () => {
+  // The test's SMTP server has no TLS, so the handshake fails.
+  const instance = spawnInstance({ SMTP_URL: settings.SMTP_URL.replace("smtp:", "smtps:") });
+
+  await instance.sendRequest("POST", "/auth/code", { email: "handshake@example.com" });
+
+  await expect.poll(instance.getOutput, POLL_OPTIONS).toContain("SSL routines");
+});
+
+test("DATABASE_URL can name its host in the query, as for a Unix socket", async () => {
+  const url = new URL(settings.DATABASE_URL);
+  url.searchParams.set("host", url.hostname);
+  url.searchParams.set("port", url.port);
+  const instance = spawnInstance({ DATABASE_URL: url.href.replace(`${url.host}/`, "/") });
+
+  expect((await instance.sendRequest("GET", "/health")).status).toBe(200);
 });
 
 test("SIGTERM lets a request in progress finish, then exits with code 0", async () => {

@@ -4,7 +4,12 @@ import type { Mailer } from "./services";
 // A request waits for its mail, so this stays below the app's 8-second request timeout.
 const SMTP_TIMEOUT_MS = 6000;
 
-type SmtpError = { code?: string; responseCode?: number };
+type SmtpError = Error & { code?: string; responseCode?: number };
+
+/** Only a socket or TLS error keeps its message. The others can quote the recipient. */
+function describeFailure({ code, responseCode, message }: SmtpError): string {
+  return code === "ESOCKET" ? message : `code ${code}, reply ${responseCode ?? "none"}`;
+}
 
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   const transport = createTransport({
@@ -17,9 +22,8 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
 
   return {
     async sendMail(mail) {
-      await transport.sendMail({ ...mail, from }).catch(({ code, responseCode }: SmtpError) => {
-        // The original error quotes the recipient, so it must not reach the log as a cause.
-        throw new Error(`SMTP delivery failed: code ${code}, reply ${responseCode ?? "none"}`);
+      await transport.sendMail({ ...mail, from }).catch((error: SmtpError) => {
+        throw new Error(`SMTP delivery failed: ${describeFailure(error)}`);
       });
     },
   };
