@@ -31,6 +31,10 @@ test.each(["pending", "unconfirmed"] as const)("%s becomes purchased once grante
   expect(getNotice(createOutcome(status), OWNED, [PRO_PRODUCT_ID])?.status).toBe("purchased");
 });
 
+test("a declined payment removes the pending notice", () => {
+  expect(getNotice(createOutcome("pending"), FOR_SALE, [])).toBeNull();
+});
+
 test("a refund removes the success notice", () => {
   expect(getNotice(createOutcome("purchased"), FOR_SALE, [])).toBeNull();
 });

@@ -49,8 +49,11 @@ export function getNotice(
     const wasIncomplete = status === "pending" || status === "unconfirmed";
     const isOwned = productIds.every((productId) => ownedProductIds.includes(productId));
     const wasRefunded = (status === "purchased" || status === "restored") && !isOwned;
+    const isForSale =
+      selectedOffer.status === "forSale" && productIds.includes(selectedOffer.productId);
+    const wasDeclined = status === "pending" && isForSale;
     if (wasIncomplete && isOwned) return { status: "purchased", productIds };
-    if (!wasRefunded) return { status, productIds };
+    if (!wasRefunded && !wasDeclined) return { status, productIds };
   }
 
   const { status, productId } = selectedOffer;

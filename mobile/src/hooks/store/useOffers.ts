@@ -1,6 +1,7 @@
 import { useAccount } from "@/context/accountContext";
 import { useRuntime } from "@/context/runtimeContext";
 import { useProfile } from "@/hooks/profile/useProfile";
+import { waitForStore } from "@/services/purchases/storeTimeout";
 import { useQuery } from "@tanstack/react-query";
 import type { ProductId } from "@unlatch/core/catalog/products";
 import { useStore } from "zustand";
@@ -9,10 +10,13 @@ import { createOffer, type Offer } from "./storeView";
 type Offers = { getOffer: (productId: ProductId) => Offer; reloadPrices: () => void };
 
 export function useOffers(): Offers {
-  const { billing } = useRuntime().ports;
+  const { billing, clock } = useRuntime().ports;
   const { ownedProductIds } = useProfile();
   const entries = useStore(useAccount().purchases.store);
-  const products = useQuery({ queryKey: ["storeProducts"], queryFn: () => billing.listProducts() });
+  const products = useQuery({
+    queryKey: ["storeProducts"],
+    queryFn: () => waitForStore(clock, billing.listProducts()),
+  });
 
   return {
     getOffer: (productId) =>

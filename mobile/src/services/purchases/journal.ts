@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from "@/ports/storage";
-import { createStoredDocument } from "@/services/storage/storedDocument";
+import { createRecoverableDocument } from "@/services/storage/recoverableDocument";
 import type { ReadonlyStore } from "@/services/types";
 import { PRODUCT_IDS, type ProductId } from "@unlatch/core/catalog/products";
 import { z } from "zod";
@@ -39,7 +39,7 @@ const EMPTY_ENTRY: JournalEntry = {
 /** The caller must not let `updateEntries` calls overlap. */
 export function createJournal(storage: KeyValueStorage): Journal {
   const schema = z.record(z.string(), entrySchema);
-  const document = createStoredDocument(storage, { key: "purchases", schema });
+  const document = createRecoverableDocument(storage, { key: "purchases", schema, fallback: {} });
   const store = createStore(
     () => Object.fromEntries(PRODUCT_IDS.map((id) => [id, EMPTY_ENTRY])) as JournalEntries,
   );

@@ -1,4 +1,5 @@
 import { ApiError } from "@/api/apiError";
+import type { BuyResult } from "@/ports/billing";
 import type { Unsubscribe } from "@/ports/subscription";
 import type { ProfileService } from "@/services/profile/profileService";
 import { createRetryScheduler } from "@/services/retry/retryScheduler";
@@ -8,6 +9,7 @@ import pLimit from "p-limit";
 import { createJournal, type JournalEntries } from "./journal";
 import { summarizeSubmissions, type PurchaseOutcome } from "./outcome";
 import { createReconciler } from "./reconciler";
+import { PROMPT_TIMEOUT_MS, StoreTimeoutError, waitForStore } from "./storeTimeout";
 
 /** Ownership itself is in the profile. Buy and Restore reject when the store fails. */
 export type PurchaseService = AccountService & {
@@ -23,17 +25,19 @@ export function createPurchaseService(
   const { billing, clock, reportError } = context.ports;
   const journal = createJournal(context.storage);
   const retries = createRetryScheduler(clock, () => runInBackground(reconcileStore()));
-  const reconciler = createReconciler(context, { profile, journal, retries });
+  const reconciler = createReconciler(context, { profile, journal, retries, reportFailure });
   // Serial, so that a background sync cannot use a tap whose store prompt is still open.
   const enqueue = pLimit(1);
   const reconcileStore = () => enqueue(reconciler.reconcileStore);
   let unsubscribe: Unsubscribe | undefined;
   let isDisposed = false;
 
+  function reportFailure(error: unknown): void {
+    if (!(error instanceof ApiError) && !isDisposed) reportError(error);
+  }
+
   function runInBackground(work: Promise<unknown>): void {
-    work.catch((error) => {
-      if (!(error instanceof ApiError) && !isDisposed) reportError(error);
-    });
+    work.catch(reportFailure);
   }
 
   function handleStoreEvent(): void {
@@ -62,18 +66,36 @@ export function createPurchaseService(
     return result;
   }
 
+  async function handleLateResult(productId: ProductId, result: BuyResult | null): Promise<void> {
+    if (result?.status !== "pending") {
+      await journal.updateEntries([productId], () => ({ pendingSinceMs: null }));
+    }
+    await reconciler.reconcileStore();
+  }
+
+  /** A prompt that times out can still be paid, so it counts as pending until it closes. */
+  async function promptForPayment(productId: ProductId): Promise<BuyResult> {
+    const prompt = billing.buy(productId, context.userId);
+    try {
+      return await waitForStore(clock, prompt, PROMPT_TIMEOUT_MS);
+    } catch (error) {
+      if (!(error instanceof StoreTimeoutError)) throw error;
+      const lateResult = prompt.catch(() => null);
+      runInBackground(lateResult.then((result) => enqueue(handleLateResult, productId, result)));
+      return { status: "pending" };
+    }
+  }
+
   async function buyProduct(productId: ProductId): Promise<PurchaseOutcome> {
     const productIds = [productId];
-    const result = await promptWithTap("buy", productIds, () =>
-      billing.buy(productId, context.userId),
-    );
+    const result = await promptWithTap("buy", productIds, () => promptForPayment(productId));
     switch (result.status) {
       case "purchased": {
         const submissions = await reconciler.reconcileProducts(productIds, [result.transaction]);
         return summarizeSubmissions(submissions, "purchased");
       }
       case "alreadyOwned": {
-        const transactions = await billing.listTransactions();
+        const transactions = await waitForStore(clock, billing.listTransactions());
         const submissions = await reconciler.reconcileProducts(productIds, transactions);
         return summarizeSubmissions(submissions, "restored");
       }
@@ -91,7 +113,9 @@ export function createPurchaseService(
   }
 
   async function restorePurchases(): Promise<PurchaseOutcome> {
-    const result = await promptWithTap("restore", PRODUCT_IDS, () => billing.restore());
+    const result = await promptWithTap("restore", PRODUCT_IDS, () =>
+      waitForStore(clock, billing.restore(), PROMPT_TIMEOUT_MS),
+    );
     if (result.status === "cancelled") return { status: "cancelled", productIds: [] };
     const submissions = await reconciler.reconcileProducts(PRODUCT_IDS, result.transactions);
     return summarizeSubmissions(submissions, "restored");

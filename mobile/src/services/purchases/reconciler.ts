@@ -5,6 +5,7 @@ import type { AccountContext } from "@/services/types";
 import { PRODUCT_IDS, type ProductId } from "@unlatch/core/catalog/products";
 import { millisecondsInDay } from "date-fns/constants";
 import type { Journal, JournalEntry } from "./journal";
+import { waitForStore } from "./storeTimeout";
 import {
   isRecorded,
   submitTransactions,
@@ -15,7 +16,12 @@ import {
 // A refused Ask to Buy sends no event, and an unanswered one expires after a day.
 const PENDING_TIMEOUT_MS = millisecondsInDay;
 
-type Dependencies = { profile: ProfileService; journal: Journal; retries: RetryScheduler };
+type Dependencies = {
+  profile: ProfileService;
+  journal: Journal;
+  retries: RetryScheduler;
+  reportFailure(error: unknown): void;
+};
 
 /** Brings the backend up to date with the store. Calls must not overlap. */
 type Reconciler = {
@@ -56,7 +62,7 @@ function computeNextEntry(
 
 export function createReconciler(
   context: AccountContext,
-  { profile, journal, retries }: Dependencies,
+  { profile, journal, retries, reportFailure }: Dependencies,
 ): Reconciler {
   const { billing, clock } = context.ports;
 
@@ -81,14 +87,15 @@ export function createReconciler(
       });
     const submissions = await submitTransactions(context, profile, dueTransactions, entries);
 
-    await journal.updateEntries(productIds, (productId) =>
+    const getNextEntry = (productId: ProductId) =>
       computeNextEntry(
         entries[productId],
         transactions.filter((transaction) => transaction.productId === productId),
         submissions.filter(({ transaction }) => transaction.productId === productId),
         clock.getTimeMs(),
-      ),
-    );
+      );
+    // A rejection would show a completed payment as failed. The next run repeats the submissions.
+    await journal.updateEntries(productIds, getNextEntry).catch(reportFailure);
     updateRetrySchedule(submissions.find(({ status }) => status === "unconfirmed")?.error);
     return submissions;
   }
@@ -99,7 +106,7 @@ export function createReconciler(
       await journal.readEntries();
       if (retries.isThrottled()) return;
       // A failure is normal on a device that has no store account, so it is not reported.
-      const transactions = await billing.listTransactions().catch(() => null);
+      const transactions = await waitForStore(clock, billing.listTransactions()).catch(() => null);
       if (transactions === null) updateRetrySchedule();
       else await reconcileProducts(PRODUCT_IDS, transactions);
     },

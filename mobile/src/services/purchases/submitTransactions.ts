@@ -7,6 +7,7 @@ import type { ProductId } from "@unlatch/core/catalog/products";
 import type { PurchaseResponse } from "@unlatch/core/contract/purchases";
 import { secondsInYear } from "date-fns/constants";
 import type { JournalEntries, JournalEntry } from "./journal";
+import { waitForStore } from "./storeTimeout";
 
 export type CatalogTransaction = StoreTransaction & { productId: ProductId };
 
@@ -59,13 +60,14 @@ export async function submitTransactions(
   );
   if (!submissions.some(isRecorded)) return submissions;
 
+  const { billing, clock } = context.ports;
   const profileRefresh = profile.refreshProfile();
   return Promise.all(
     submissions.map(async (submission): Promise<Submission> => {
       if (!isRecorded(submission)) return submission;
       try {
         await profileRefresh;
-        await context.ports.billing.finishTransaction(submission.transaction);
+        await waitForStore(clock, billing.finishTransaction(submission.transaction));
         return submission;
       } catch (error) {
         return { ...submission, status: "unconfirmed", error };
