@@ -1,4 +1,4 @@
-import { millisecondsInDay, minutesInDay } from "date-fns/constants";
+import { millisecondsInDay } from "date-fns/constants";
 import { openSettings, openTab, pressButton } from "../browser/support/appPage";
 import { test } from "../browser/support/fixtures";
 import { captureWithText } from "./captureScreen";
@@ -42,11 +42,11 @@ test("long names and large numbers", async ({ backend, phone }) => {
   await captureWithText(phone, "friend-profile-large", "Side by side");
 });
 
-test("a return after a month", async ({ phone }) => {
+test("a return after a month", async ({ backend, phone }) => {
   await phone.signInAsDemo();
-  await phone.killApp();
-  for (let dayCount = 0; dayCount < 31; dayCount++) await phone.skipMinutes(minutesInDay);
-  await phone.openApp();
+  await phone.page.goto("about:blank");
+  await backend.clock.skipTime(31 * millisecondsInDay);
+  await phone.page.goto(backend.url);
   await captureWithText(phone, "home-returning", "Saturday, February 20");
   await openTab(phone, "Board");
   await captureWithText(phone, "board-returning", "Mon, Feb 15");

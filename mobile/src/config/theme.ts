@@ -29,7 +29,7 @@ export const colors = {
   divider: applyOpacity("#94A3B8", 0.12),
   track: applyOpacity("#94A3B8", 0.16),
   activePatch: applyOpacity("#3B82F6", 0.22),
-  backdrop: applyOpacity("#020617", 0.78),
+  backdrop: applyOpacity("#020617", 0.86),
 } as const;
 
 export const gradients = {

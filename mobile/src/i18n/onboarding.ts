@@ -3,6 +3,11 @@ export const onboardingText = {
     `Step ${stepNumber} of ${stepCount}`,
   next: "Next",
   skip: "Skip for now",
+  illustration: {
+    atHome: "At home",
+    away: "Out training",
+    description: "The apps you choose are locked at home and open when you’re out.",
+  },
   profile: {
     title: "Who’s training?",
     intro: "This is how friends see you on the board.",
@@ -18,7 +23,7 @@ export const onboardingText = {
   },
   apps: {
     title: "Choose what to lock",
-    intro: "Pick the apps that keep you on the sofa. The list never leaves this phone.",
+    intro: "Pick the apps that keep you on the sofa. You can change them later.",
   },
   home: {
     title: "Set your home",

@@ -26,8 +26,9 @@ export function useReward(): { reward: Reward | null; dismissReward: () => void 
   }
 
   // Progress that changes without a new session, such as restored history, is not announced.
+  // The minimum undoes a time that was stored while the clock was set ahead.
   const updateBaseline = useEffectEvent(() =>
-    markAnnounced(announced?.untilMs ?? clock.getTimeMs()),
+    markAnnounced(Math.min(announced?.untilMs ?? Infinity, clock.getTimeMs())),
   );
   const isBaseline = announced !== undefined && (!hasNewSession || totalXp < announced.totalXp);
   useEffect(() => {

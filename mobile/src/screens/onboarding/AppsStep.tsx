@@ -1,4 +1,5 @@
 import { AppSelectionCard } from "@/components/lock/AppSelectionCard";
+import { LockIllustration } from "@/components/onboarding/LockIllustration";
 import { OnboardingFrame } from "@/components/onboarding/OnboardingFrame";
 import { useTracking } from "@/hooks/lock/useTracking";
 import { lockText } from "@/i18n/lock";
@@ -29,6 +30,7 @@ export function AppsStep({ onNext, onBack, errorMessage }: StepProps): ReactNode
     >
       <AppSelectionCard appCount={appCount} onEdit={openPicker} />
       {isPickerOpen && <AppPickerModal onClose={() => setIsPickerOpen(false)} />}
+      <LockIllustration />
     </OnboardingFrame>
   );
 }

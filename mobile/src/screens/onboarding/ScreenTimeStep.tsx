@@ -2,6 +2,7 @@ import { Banner } from "@/components/common/Banner";
 import { IconTile } from "@/components/common/IconTile";
 import { ListGroup } from "@/components/common/ListGroup";
 import { ListRow } from "@/components/common/ListRow";
+import { LockIllustration } from "@/components/onboarding/LockIllustration";
 import { OnboardingFrame } from "@/components/onboarding/OnboardingFrame";
 import { useAccount } from "@/context/accountContext";
 import { useAction } from "@/hooks/common/useAction";
@@ -64,6 +65,7 @@ export function ScreenTimeStep({ onNext, onBack, errorMessage }: StepProps): Rea
       ) : (
         <Banner icon="checkmark-circle" tone="green" title={lockText.authorized} />
       )}
+      {!wasRefused && <LockIllustration />}
     </OnboardingFrame>
   );
 }
