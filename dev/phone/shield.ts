@@ -66,6 +66,7 @@ export function createShield(
         }
         store.setState({ shield: { userId, plan } });
       },
+      removePlan: async () => store.setState({ shield: null }),
       getBlockedUsageMs: async () => blockedUsageMs,
       deleteSelection: async (userId) => selectApps(userId, []),
     },

@@ -67,6 +67,13 @@ describe("when Android refuses to start the service", () => {
   });
 });
 
+test("removePlan leaves the service without a configuration, which stops it", async () => {
+  await androidScreenTime.applyPlan(USER_ID, { isShielded: true, transitions: [] });
+  await androidScreenTime.removePlan();
+
+  expect(appShieldState.activeConfiguration).toBeNull();
+});
+
 describe("getBlockedUsageMs", () => {
   const endMs = START_MS + 45 * MINUTE_MS;
 

@@ -98,6 +98,22 @@ describe("applyPlan", () => {
   });
 });
 
+describe("removePlan", () => {
+  test("lifts the shield", async () => {
+    await iosScreenTime.applyPlan(USER_ID, LOCKED_PLAN);
+    await iosScreenTime.removePlan();
+
+    expect(deviceActivityState.blockedApps).toEqual([]);
+  });
+
+  test("stops the monitors", async () => {
+    await iosScreenTime.applyPlan(USER_ID, PAUSED_PLAN);
+    await iosScreenTime.removePlan();
+
+    expect(deviceActivityState.activityNames).toEqual([]);
+  });
+});
+
 describe("authorization", () => {
   beforeEach(() => {
     deviceActivityState.authorizationStatus = AuthorizationStatus.notDetermined;

@@ -23,6 +23,8 @@ export type ScreenTime = {
   requestAuthorization(): Promise<ScreenTimeAuthorization>;
   /** Replaces the previous plan. Rejects when a transition cannot be scheduled. */
   applyPlan(userId: string, plan: ShieldPlan): Promise<void>;
+  /** Lifts the shield and stops its background work, which only the foreground can restart. */
+  removePlan(): Promise<void>;
   /** Resolves to null when the platform reports no usage. */
   getBlockedUsageMs(userId: string, startMs: number, endMs: number): Promise<number | null>;
   deleteSelection(userId: string): Promise<void>;

@@ -41,7 +41,7 @@ async function expireToken(phone: TestPhone): Promise<void> {
 
 function expectTrackingStopped(phone: TestPhone): void {
   expect(phone.store.getState()).toMatchObject({
-    shield: { plan: { isShielded: false, transitions: [] } },
+    shield: null,
     geofence: null,
     areUpdatesRunning: false,
     arePeriodicWakesEnabled: false,

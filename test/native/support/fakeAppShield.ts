@@ -48,6 +48,9 @@ export const appShieldModule = {
   async setConfiguration(configurationJson: string) {
     appShieldState.configuration = JSON.parse(configurationJson);
   },
+  async deleteConfiguration() {
+    appShieldState.configuration = null;
+  },
   syncService: jest.fn(async () => {
     appShieldState.activeConfiguration = appShieldState.configuration;
     return true;

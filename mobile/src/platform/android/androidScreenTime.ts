@@ -71,6 +71,10 @@ export const androidScreenTime: ScreenTime = {
       throw new Error("Android refused to start ShieldService from the background");
     }
   },
+  async removePlan() {
+    await getAppShieldModule().deleteConfiguration();
+    await getAppShieldModule().syncService();
+  },
   async getBlockedUsageMs(userId, startMs, endMs) {
     const appShield = getAppShieldModule();
     if ((await appShield.getPermissionStatus("usageAccess")) !== "approved") return null;

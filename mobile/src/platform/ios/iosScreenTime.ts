@@ -54,6 +54,10 @@ export const iosScreenTime: ScreenTime = {
     await replaceMonitors(createMonitors(plan, selectionId));
     if (!plan.isShielded) liftShield();
   },
+  async removePlan() {
+    await replaceMonitors([]);
+    liftShield();
+  },
   getBlockedUsageMs: async () => null,
   async deleteSelection(userId) {
     clearSelection(getSelectionId(userId));

@@ -1,8 +1,9 @@
 import type { AccountContext } from "@/services/types";
+import { getLockStatus } from "@unlatch/core/lock/lockStatus";
 import { getShieldPlan, type ShieldPlan } from "@unlatch/core/lock/shieldPlan";
 import type { TrackingState } from "@unlatch/core/lock/trackingState";
 
-/** The only caller of `screenTime.applyPlan`. */
+/** The only caller of `screenTime.applyPlan` and `screenTime.removePlan`. */
 export type Shield = {
   /** Rejects when a transition cannot be scheduled. */
   applyFullPlan(state: TrackingState): Promise<void>;
@@ -17,12 +18,12 @@ export function createShield({ ports, userId }: AccountContext): Shield {
   // Location updates arrive every second, and each plan restarts native monitors.
   let appliedPlanJson: string | null = null;
 
-  async function applyPlan(plan: ShieldPlan): Promise<void> {
+  async function applyPlan(plan: ShieldPlan | null): Promise<void> {
     const planJson = JSON.stringify(plan);
     if (planJson === appliedPlanJson) return;
     appliedPlanJson = planJson;
     try {
-      await ports.screenTime.applyPlan(userId, plan);
+      await (plan ? ports.screenTime.applyPlan(userId, plan) : ports.screenTime.removePlan());
     } catch (error) {
       appliedPlanJson = null;
       throw error;
@@ -32,6 +33,7 @@ export function createShield({ ports, userId }: AccountContext): Shield {
   return {
     applyFullPlan: (state) => applyPlan(getShieldPlan(state, ports.clock.getTimeMs())),
     async applyPlanWithFallback(state) {
+      if (getLockStatus(state).state === "off") return applyPlan(null);
       const plan = getShieldPlan(state, ports.clock.getTimeMs());
       try {
         await applyPlan(plan);
@@ -43,6 +45,6 @@ export function createShield({ ports, userId }: AccountContext): Shield {
     invalidatePlan() {
       appliedPlanJson = null;
     },
-    removePlan: () => applyPlan({ isShielded: false, transitions: [] }),
+    removePlan: () => applyPlan(null),
   };
 }
