@@ -51,6 +51,12 @@ test("Save counts apps, categories and websites", () => {
   expect(onSave).toHaveBeenCalledWith(6);
 });
 
+test("Save is disabled with more single apps than iOS can shield", () => {
+  pickInSystemSheet(Array.from({ length: 51 }, (_, index) => `com.example.app${index}`));
+
+  expect(screen.getByRole("button", { name: "Save", disabled: true })).toBeTruthy();
+});
+
 test("Save replaces the apps of an active shield", async () => {
   await iosScreenTime.applyPlan(USER_ID, { isShielded: true, transitions: [] });
   pickInSystemSheet(NEW_APPS);

@@ -31,6 +31,8 @@ export const blockingText = {
     formatApps: (count: number): string => formatCount(count, "app", "apps"),
     formatCategories: (count: number): string => formatCount(count, "category", "categories"),
     formatWebsites: (count: number): string => formatCount(count, "website", "websites"),
+    formatAppLimit: (maxCount: number): string =>
+      `iPhone can lock up to ${maxCount} apps picked one by one. Pick fewer, or pick only whole categories.`,
     formatSave: (count: number): string =>
       count === 0 ? "Save with no apps" : `Save ${formatCount(count, "app", "apps")}`,
   },

@@ -14,6 +14,10 @@ import {
 import { AppPickerFooter } from "../AppPickerFooter";
 import { createDraft, saveDraft } from "./selection";
 
+// The limit of ShieldSettings.applications. The count includes the apps of a selected category,
+// which stay shielded through their category.
+const MAX_SHIELDED_APP_COUNT = 50;
+
 const pickerText = blockingText.picker;
 
 function countItems(counts: ActivitySelectionMetadata): number {
@@ -45,6 +49,7 @@ export function IosAppPicker({
   // activitySelectionMetadata misspells webDomainCount.
   const [counts, setCounts] = useState<ActivitySelectionMetadata | null>(null);
   const itemCount = counts ? countItems(counts) : 0;
+  const exceedsAppLimit = counts !== null && counts.applicationCount > MAX_SHIELDED_APP_COUNT;
 
   function handleSave(): void {
     saveDraft(userId);
@@ -80,7 +85,10 @@ export function IosAppPicker({
       </ScrollView>
       <AppPickerFooter
         saveLabel={itemCount > 0 ? commonText.save : pickerText.formatSave(0)}
-        isSaveDisabled={counts === null}
+        errorMessage={
+          exceedsAppLimit ? pickerText.formatAppLimit(MAX_SHIELDED_APP_COUNT) : undefined
+        }
+        isSaveDisabled={counts === null || (exceedsAppLimit && counts.categoryCount === 0)}
         onSave={handleSave}
         onCancel={onCancel}
       />
