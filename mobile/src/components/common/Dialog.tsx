@@ -16,7 +16,7 @@ export function Dialog({ label, onDismiss, children }: DialogProps): ReactNode {
       aria-label={label}
       onRequestClose={onDismiss}
     >
-      <View style={styles.backdrop}>
+      <View onAccessibilityEscape={onDismiss} style={styles.backdrop}>
         <View style={styles.dialog}>
           <SheetSurface />
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>

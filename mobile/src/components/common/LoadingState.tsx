@@ -8,8 +8,8 @@ import { Card } from "./Card";
 export function LoadingState({ label = commonText.loading }: { label?: string }): ReactNode {
   return (
     <Card style={styles.card}>
-      <ActivityIndicator aria-label={label} color={tones.accent} />
-      <AppText aria-hidden variant="caption" tone="muted" isCentered>
+      <ActivityIndicator aria-hidden color={tones.accent} />
+      <AppText variant="caption" tone="muted" isCentered>
         {label}
       </AppText>
     </Card>

@@ -39,7 +39,13 @@ export function Sheet({ title, titleTone, onClose, children, footer }: SheetProp
   );
 
   return (
-    <View role="dialog" aria-modal aria-label={title} style={styles.backdrop}>
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={closeSheet}
+      style={styles.backdrop}
+    >
       <Pressable
         accessible={false}
         tabIndex={-1}

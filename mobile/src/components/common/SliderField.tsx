@@ -49,7 +49,8 @@ export function SliderField({
         {/* The native slider announces a percentage. This wrapper announces `valueText`. */}
         <View
           accessible
-          role="slider"
+          // iOS derives no adjustable trait from role="slider".
+          accessibilityRole="adjustable"
           aria-label={label}
           aria-valuemin={min}
           aria-valuemax={max}

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -10,10 +11,16 @@ import {
 type TouchableProps = Omit<PressableProps, "style"> & { style?: StyleProp<ViewStyle> };
 
 /** A `Pressable` with the button role and the pressed and disabled appearance. */
-export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactNode {
+export function Touchable({
+  role = "button",
+  style,
+  disabled,
+  ...pressableProps
+}: TouchableProps): ReactNode {
   return (
     <Pressable
-      role="button"
+      // iOS has no trait for the tab role, so VoiceOver would not announce a control.
+      role={role === "tab" && Platform.OS === "ios" ? "button" : role}
       disabled={disabled}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...pressableProps}

@@ -42,7 +42,7 @@ export function BlockedAppsScreen({ navigation }: MainScreenProps<"BlockedApps">
           leading={<IconTile icon="lock-closed-outline" />}
           trailing={
             <Switch
-              aria-label={text.switchTitle}
+              accessibilityLabel={text.switchTitle}
               value={isLockEnabled}
               trackColor={{ false: colors.outline, true: tones.accent }}
               thumbColor={tones.primary}
