@@ -132,6 +132,17 @@ describe("authorization", () => {
     expect((await iosScreenTime.requestAuthorization()).status).toBe("denied");
   });
 
+  test("does not report an invalid selection at the first approval", async () => {
+    expect(await iosScreenTime.requestAuthorization()).not.toHaveProperty("isSelectionInvalid");
+  });
+
+  test("reports an invalid selection at an approval after a revocation", async () => {
+    await iosScreenTime.requestAuthorization();
+    deviceActivityState.authorizationStatus = AuthorizationStatus.denied;
+
+    expect(await iosScreenTime.requestAuthorization()).toMatchObject({ isSelectionInvalid: true });
+  });
+
   test("waits for an approved status that reads notDetermined just after launch", async () => {
     await iosScreenTime.requestAuthorization();
     deviceActivityState.authorizationStatus = AuthorizationStatus.notDetermined;

@@ -19,8 +19,11 @@ export type AppPickerProps = {
 /** The selection stays inside the adapter: the rest of the app sees only its size. */
 export type ScreenTime = {
   getAuthorization(): Promise<ScreenTimeAuthorization>;
-  /** Requests the first missing permission and resolves once the user has responded. */
-  requestAuthorization(): Promise<ScreenTimeAuthorization>;
+  /**
+   * Requests the first missing permission and resolves once the user has responded.
+   * `isSelectionInvalid` is set when access had been revoked, which on iOS voids the app tokens.
+   */
+  requestAuthorization(): Promise<ScreenTimeAuthorization & { isSelectionInvalid?: true }>;
   /** Replaces the previous plan. Rejects when a transition cannot be scheduled. */
   applyPlan(userId: string, plan: ShieldPlan): Promise<void>;
   /** Lifts the shield and stops its background work, which only the foreground can restart. */

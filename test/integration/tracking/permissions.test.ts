@@ -21,6 +21,21 @@ describe("screen time", () => {
     expect(phone.isShielded()).toBe(true);
   });
 
+  it("asks for the apps again when a new approval invalidates the selection", async () => {
+    const phone = await createLockedPhone();
+    phone.killApp();
+    phone.shield.port.requestAuthorization = async () => ({
+      status: "approved",
+      missingPermissions: [],
+      isSelectionInvalid: true,
+    });
+    await phone.openApp();
+
+    await phone.getTracking().requestAuthorization();
+
+    expect(phone.getView().lock).toEqual({ state: "off", reason: "noApps" });
+  });
+
   it("stays denied when iOS reports undetermined after a refusal", async () => {
     const phone = await createSignedInPhone();
     phone.killApp();

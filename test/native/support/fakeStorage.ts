@@ -14,7 +14,7 @@ function createMemoryStorage() {
 }
 
 export const asyncStorage = createMemoryStorage();
-export const keychain = createMemoryStorage();
+const keychain = createMemoryStorage();
 
 export function resetStorage(): void {
   asyncStorage.clearItems();

@@ -37,6 +37,9 @@ export const iosScreenTime: ScreenTime = {
     return toAuthorization(DeviceActivity.getAuthorizationStatus());
   },
   async requestAuthorization() {
+    const wasRevoked =
+      DeviceActivity.userDefaultsGet(WAS_APPROVED_KEY) &&
+      DeviceActivity.getAuthorizationStatus() !== approved;
     try {
       await DeviceActivity.requestAuthorization("individual");
     } catch {
@@ -44,7 +47,8 @@ export const iosScreenTime: ScreenTime = {
       return toAuthorization(denied);
     }
     DeviceActivity.userDefaultsSet(WAS_APPROVED_KEY, true);
-    return pollAuthorization();
+    const authorization = await pollAuthorization();
+    return wasRevoked ? { ...authorization, isSelectionInvalid: true } : authorization;
   },
   async applyPlan(userId, plan) {
     const selectionId = getSelectionId(userId);

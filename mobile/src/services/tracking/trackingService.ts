@@ -91,8 +91,15 @@ export function createTrackingService(
     checkLocation: () => queue.refreshState().then(position.checkLocation),
     getCurrentReading: position.getCurrentReading,
     requestLocationAccess: () => ports.location.requestAccess().then(handleForeground),
-    requestAuthorization: () =>
-      ports.screenTime.requestAuthorization().then(queue.submitAuthorization),
+    async requestAuthorization() {
+      const { isSelectionInvalid, ...authorization } =
+        await ports.screenTime.requestAuthorization();
+      if (isSelectionInvalid) {
+        await queue.submitCommand({ kind: "setAppCount", appCount: 0 });
+        await ports.screenTime.deleteSelection(context.userId);
+      }
+      await queue.submitAuthorization(authorization);
+    },
     async setHomeZone({ lat, lng, radiusM }) {
       const homeZone = { id: ports.device.createUuid(), lat, lng, radiusM };
       await queue.submitCommand({ kind: "setHomeZone", homeZone });
