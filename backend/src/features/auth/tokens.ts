@@ -1,12 +1,12 @@
 import { millisecondsInDay } from "date-fns/constants";
-import { eq, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import type { FastifyRequest, onRequestAsyncHookHandler } from "fastify";
 import { hash, randomBytes } from "node:crypto";
 import type { ServerContext } from "../../common/context";
 import { UnauthorizedError } from "../../common/errors";
 import type { QueryRunner } from "../../data/database";
-import { users } from "../users/tables";
 import { accessTokens } from "./tables";
+import { createTokenLookup } from "./tokenLookup";
 
 declare module "fastify" {
   // eslint-disable-next-line @typescript-eslint/consistent-type-definitions -- declaration merging
@@ -50,20 +50,11 @@ export async function revokeUserTokens(db: QueryRunner, userId: string): Promise
 }
 
 export function createAuthenticationHook({ db, clock }: ServerContext): onRequestAsyncHookHandler {
-  const findToken = db
-    .select({
-      userId: accessTokens.userId,
-      expiresAt: accessTokens.expiresAt,
-      timezone: users.timezone,
-    })
-    .from(accessTokens)
-    .innerJoin(users, eq(users.id, accessTokens.userId))
-    .where(eq(accessTokens.tokenHash, sql.placeholder("tokenHash")))
-    .prepare("find_token");
+  const findToken = createTokenLookup(db);
 
   return async (request) => {
     const tokenHash = hashRequestToken(request);
-    const [token] = await findToken.execute({ tokenHash });
+    const token = await findToken(tokenHash);
     const nowMs = clock.getTimeMs();
     if (!token || token.expiresAt.getTime() <= nowMs) throw createInvalidTokenError();
     request.userId = token.userId;

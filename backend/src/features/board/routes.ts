@@ -7,7 +7,11 @@ export const boardRoutes: FeaturePlugin = async (app, { context }) => {
 
   app.get(
     "/board/week",
-    { schema: { response: { 200: boardSchema } } },
+    {
+      schema: { response: { 200: boardSchema } },
+      // Validating each entry is slow, and the service names every field that it returns.
+      serializerCompiler: () => JSON.stringify,
+    },
     ({ userId, userTimezone }) => getWeeklyBoard(userId, userTimezone),
   );
 };
