@@ -3,15 +3,15 @@ import type { FeaturePlugin } from "../../common/context";
 import { createBoardService } from "./boardService";
 
 export const boardRoutes: FeaturePlugin = async (app, { context }) => {
-  const { getWeeklyBoard } = createBoardService(context);
+  const { getWeeklyBoardJson } = createBoardService(context);
 
-  app.get(
+  // Fastify sends a string unchanged, so `boardSchema` only documents the response here.
+  app.get<{ Reply: string }>(
     "/board/week",
-    {
-      schema: { response: { 200: boardSchema } },
-      // Validating each entry is slow, and the service names every field that it returns.
-      serializerCompiler: () => JSON.stringify,
+    { schema: { response: { 200: boardSchema } } },
+    ({ userId, userTimezone }, reply) => {
+      reply.type("application/json; charset=utf-8");
+      return getWeeklyBoardJson(userId, userTimezone);
     },
-    ({ userId, userTimezone }) => getWeeklyBoard(userId, userTimezone),
   );
 };
