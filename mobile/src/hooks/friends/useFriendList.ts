@@ -1,8 +1,9 @@
+import { getFriendList } from "@/api/friends";
 import { useAccount } from "@/context/accountContext";
 import { useIsFocused } from "@react-navigation/native";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import type { FriendList } from "@unlatch/core/contract/friends";
-import { createFriendListQuery } from "./friendListQuery";
+import { FRIEND_LIST_KEY } from "./queryKeys";
 
 export const FRIEND_POLL_INTERVAL_MS = 15_000;
 
@@ -10,7 +11,8 @@ export const FRIEND_POLL_INTERVAL_MS = 15_000;
 export function useFriendList(): UseQueryResult<FriendList> {
   const { api } = useAccount();
   return useQuery({
-    ...createFriendListQuery(api),
+    queryKey: FRIEND_LIST_KEY,
+    queryFn: () => getFriendList(api),
     enabled: useIsFocused(),
     refetchInterval: FRIEND_POLL_INTERVAL_MS,
   });
