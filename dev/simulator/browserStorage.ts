@@ -8,14 +8,14 @@ export function loadSnapshot(): PhoneSnapshot | undefined {
   return json === null ? undefined : JSON.parse(json);
 }
 
-/** Saves `phone` on every change, so that a page reload acts as a kill and a relaunch. */
+/** Saves `phone` when the page is hidden, so that a reload acts as a kill and a relaunch. */
 export function persistSnapshots(phone: SimulatedPhone): void {
   function saveSnapshot(): void {
     localStorage.setItem(SNAPSHOT_KEY, JSON.stringify(phone.takeSnapshot()));
   }
-  phone.store.subscribe(saveSnapshot);
-  phone.storage.subscribeToWrites(saveSnapshot);
-  phone.secureStorage.subscribeToWrites(saveSnapshot);
+  // Not on every write: with ten years of history, the saves took most of a launch's time.
+  document.addEventListener("visibilitychange", saveSnapshot);
+  window.addEventListener("pagehide", saveSnapshot);
 }
 
 /** Each browser profile is one phone with its own store account, which a reinstall keeps. */
