@@ -167,7 +167,9 @@ test.describe("adding a friend", () => {
 
     await phone.app.getByLabel("Your mobile number").fill("(415) 555-0199");
     await getButton(phone, "Send code").click();
-    await phone.app.getByLabel("Code", { exact: true }).fill(await phone.readCode("+14155550199"));
+    await phone.app
+      .getByLabel("6-digit code", { exact: true })
+      .fill(await phone.readCode("+14155550199"));
     await getButton(phone, "Verify").click();
 
     await expect(phone.app.getByText("Your number is verified")).toBeVisible();

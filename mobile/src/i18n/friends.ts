@@ -143,12 +143,7 @@ export const phoneNumberText = {
   numberHint: "We’ll text you a code to check that it’s yours.",
   invalidNumber: "Enter your full number, like +1 415 555 0100.",
   sendCode: "Send code",
-  formatCodeIntro: (phoneNumber: string): string =>
-    `Enter the 6-digit code that we sent to ${phoneNumber}.`,
-  code: "Code",
   verify: "Verify",
-  resendCode: "Send a new code",
-  codeResent: "A new code is on its way.",
   editNumber: "Use a different number",
   verified: "Your number is verified",
   verifiedHint: "Friends who have it in their contacts can find you.",

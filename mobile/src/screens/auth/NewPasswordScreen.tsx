@@ -11,7 +11,7 @@ import type { AuthScreenProps } from "@/navigation/routes";
 import { usePreventRemove } from "@react-navigation/native";
 import { newPasswordRequestSchema, type LoginRequest } from "@unlatch/core/contract/auth";
 import { useState, type ReactNode } from "react";
-import { EmailCodeStep } from "./EmailCodeStep";
+import { VerificationCodeForm } from "./VerificationCodeForm";
 
 const credentialsSchema = newPasswordRequestSchema.omit({ code: true });
 
@@ -37,12 +37,14 @@ export function NewPasswordScreen({
   if (credentials) {
     const submitRequest = purpose === "register" ? auth.registerAccount : auth.resetPassword;
     return (
-      <EmailCodeStep
-        email={credentials.email}
-        submitLabel={text.submit}
-        onSubmit={(code) => submitRequest({ ...credentials, code })}
-        onBack={navigation.goBack}
-      />
+      <Screen title={authText.codeTitle} onBack={navigation.goBack}>
+        <VerificationCodeForm
+          recipient={credentials.email}
+          submitLabel={text.submit}
+          onSubmit={(code) => submitRequest({ ...credentials, code })}
+          onResend={auth.requestEmailCode}
+        />
+      </Screen>
     );
   }
 

@@ -1,41 +1,40 @@
-import { AppText } from "@/components/common/AppText";
 import { Button } from "@/components/common/Button";
 import { ErrorText } from "@/components/common/ErrorText";
 import { FormField } from "@/components/common/FormField";
-import { Screen } from "@/components/common/Screen";
-import { useRuntime } from "@/context/runtimeContext";
+import { AppText } from "@/components/common/AppText";
 import { useAction } from "@/hooks/common/useAction";
 import { useValidatedForm } from "@/hooks/common/useValidatedForm";
 import { authText } from "@/i18n/auth";
-import { newPasswordRequestSchema } from "@unlatch/core/contract/auth";
+import { verificationCodeSchema } from "@unlatch/core/contract/fields";
 import type { ReactNode } from "react";
+import { z } from "zod";
 
-const codeSchema = newPasswordRequestSchema.pick({ code: true });
+const formSchema = z.object({ code: verificationCodeSchema });
 
-type EmailCodeStepProps = {
-  email: string;
+type VerificationCodeFormProps = {
+  /** The email address or phone number that received the code. */
+  recipient: string;
   submitLabel: string;
-  onSubmit: (code: string) => Promise<void>;
-  onBack: () => void;
+  onSubmit: (code: string) => Promise<unknown>;
+  onResend: (recipient: string) => Promise<unknown>;
 };
 
-export function EmailCodeStep({
-  email,
+export function VerificationCodeForm({
+  recipient,
   submitLabel,
   onSubmit,
-  onBack,
-}: EmailCodeStepProps): ReactNode {
-  const { auth } = useRuntime();
-  const resend = useAction(() => auth.requestEmailCode(email).then(() => authText.codeResent));
+  onResend,
+}: VerificationCodeFormProps): ReactNode {
+  const resend = useAction(() => onResend(recipient).then(() => authText.codeResent));
   const form = useValidatedForm({
-    schema: codeSchema,
+    schema: formSchema,
     defaultValues: { code: "" },
     onSubmit: ({ code }) => onSubmit(code),
   });
 
   return (
-    <Screen title={authText.codeTitle} onBack={onBack}>
-      <AppText tone="muted">{authText.formatCodeIntro(email)}</AppText>
+    <>
+      <AppText tone="muted">{authText.formatCodeIntro(recipient)}</AppText>
       <FormField
         control={form.control}
         name="code"
@@ -55,6 +54,6 @@ export function EmailCodeStep({
         isLoading={resend.isPending}
         onPress={resend.run}
       />
-    </Screen>
+    </>
   );
 }
