@@ -81,6 +81,7 @@ export async function createServer(services: ServerServices): Promise<Server> {
   for (const routes of PUBLIC_ROUTES) app.register(routes, { context });
   app.register(async (scope) => {
     scope.decorateRequest("userId", "");
+    scope.decorateRequest("userTimezone", "");
     scope.addHook("onRoute", declareBearerSecurity);
     scope.addHook("onRequest", createAuthenticationHook(context));
     for (const routes of AUTHENTICATED_ROUTES) scope.register(routes, { context });
