@@ -7,6 +7,7 @@ import {
   fillEllipse,
   fillPath,
   INK,
+  joinShapes,
   strokePath,
   WHITE,
   type Drawing,
@@ -124,7 +125,7 @@ export const LEVEL_DRAWINGS = {
   regal: {
     color: "#FBBF24",
     shapes: [
-      ...MANE_TUFTS,
+      joinShapes(MANE_TUFTS),
       fillCircle(28, 36, 7, "#FBBF24"),
       fillCircle(72, 36, 7, "#FBBF24"),
       ...drawBody("#FBBF24", "#F59E0B", "flexing"),

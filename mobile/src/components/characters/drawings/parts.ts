@@ -41,6 +41,12 @@ export function fillCircle(x: number, y: number, radius: number, fill: string): 
   return fillEllipse(x, y, radius, radius, fill);
 }
 
+/** Joins `shapes` of one style into one path, because each path costs a native view. */
+export function joinShapes(shapes: Shape[]): Shape {
+  return { ...shapes[0], d: shapes.map(({ d }) => d).join("") };
+}
+
+const LEGS_PATH = "M41 82V89H36M59 82V89H64";
 const ARM_PATHS = {
   relaxed: "M23 64Q15 67 14 74M77 64Q85 67 86 74",
   waving: "M23 64Q15 67 14 74M77 63Q87 60 89 51",
@@ -50,8 +56,7 @@ const ARM_PATHS = {
 export function drawBody(color: string, limbColor: string, pose: keyof typeof ARM_PATHS): Shape[] {
   return [
     fillEllipse(50, 93, 25, 3, "#000000", 0.25),
-    strokePath(ARM_PATHS[pose], limbColor, 7.5),
-    strokePath("M41 82V89H36M59 82V89H64", limbColor, 7.5),
+    strokePath(ARM_PATHS[pose] + LEGS_PATH, limbColor, 7.5),
     fillPath("M50 28C69 28 80 41 80 60S68 86 50 86 20 79 20 60 31 28 50 28Z", color),
     fillPath(
       "M79.6 54C82 77 70 86 50 86 34 86 23 81 20.6 68 26 77 36 80.5 49 80.5 66 80.5 77 72 79.6 54Z",
@@ -62,10 +67,10 @@ export function drawBody(color: string, limbColor: string, pose: keyof typeof AR
 }
 
 export function drawEyes(): Shape[] {
-  return [39, 61].flatMap((x) => [
-    fillEllipse(x, 57, 3.6, 4.6, INK),
-    fillCircle(x + 1.2, 55.2, 1.4, WHITE),
-  ]);
+  return [
+    joinShapes([39, 61].map((x) => fillEllipse(x, 57, 3.6, 4.6, INK))),
+    joinShapes([40.2, 62.2].map((x) => fillCircle(x, 55.2, 1.4, WHITE))),
+  ];
 }
 
 const MOUTHS = {
@@ -82,7 +87,7 @@ const MOUTHS = {
 
 export function drawMouth(mouth: keyof typeof MOUTHS): Shape[] {
   const cheeks = [31, 69].map((x) => fillEllipse(x, 65, 4.2, 2.6, "#FB7185", 0.55));
-  return [...cheeks, ...MOUTHS[mouth]];
+  return [joinShapes(cheeks), ...MOUTHS[mouth]];
 }
 
 export function drawFace(mouth: keyof typeof MOUTHS): Shape[] {
