@@ -1,4 +1,4 @@
-import { EMAIL_INPUT_PROPS } from "@/components/auth/inputProps";
+import { EmailField } from "@/components/auth/EmailField";
 import { AppText } from "@/components/common/AppText";
 import { Button } from "@/components/common/Button";
 import { ErrorText } from "@/components/common/ErrorText";
@@ -22,13 +22,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<"SignIn">): ReactNo
   return (
     <Screen title={authText.signIn} onBack={navigation.goBack}>
       <AppText tone="muted">{authText.signInIntro}</AppText>
-      <FormField
-        control={form.control}
-        name="email"
-        label={authText.email}
-        onSubmitEditing={() => form.setFocus("password")}
-        {...EMAIL_INPUT_PROPS}
-      />
+      <EmailField form={form} />
       <FormField
         control={form.control}
         name="password"
