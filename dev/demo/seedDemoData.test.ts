@@ -1,7 +1,7 @@
 import { issueToken } from "@unlatch/backend/features/auth/tokens";
 import { sessions } from "@unlatch/backend/features/sessions/tables";
 import { millisecondsInDay } from "date-fns/constants";
-import { afterAll, beforeAll, expect, it } from "vitest";
+import { afterAll, beforeAll, expect, test } from "vitest";
 import { startTestServer, type TestServer } from "../../test/support/testServer";
 import { SIMULATED_FRIEND } from "../friends/demoPeople";
 import { seedDemoData } from "./seedDemoData";
@@ -21,7 +21,7 @@ async function seedAfterDays(dayCount: number) {
   return server.createClient(await issueToken(server.context.db, userId, server.clock.timeMs));
 }
 
-it("adds no session when it runs again on the same day", async () => {
+test("adds no session when it runs again on the same day", async () => {
   const sessionCount = await server.context.db.$count(sessions);
 
   await seedAfterDays(0);
@@ -29,7 +29,7 @@ it("adds no session when it runs again on the same day", async () => {
   expect(await server.context.db.$count(sessions)).toBe(sessionCount);
 });
 
-it("gives the demo account a current streak on a later day", async () => {
+test("gives the demo account a current streak on a later day", async () => {
   const demo = await seedAfterDays(14);
 
   const response = await demo.sendRequest("GET", "/me");
@@ -37,7 +37,7 @@ it("gives the demo account a current streak on a later day", async () => {
   expect(response.json().currentStreak).toBe(5);
 });
 
-it("gives friends weekly XP in a later week", async () => {
+test("gives friends weekly XP in a later week", async () => {
   const demo = await seedAfterDays(14);
 
   const response = await demo.sendRequest("GET", "/board/week");

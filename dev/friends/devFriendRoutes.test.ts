@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, describe, expect, it } from "vitest";
+import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { createTestPhone } from "../../test/support/testPhone";
 import { startTestServer, type TestServer, type TestUser } from "../../test/support/testServer";
 import { devFriendRoutes } from "./devFriendRoutes";
@@ -21,7 +21,7 @@ async function getFriendList(user: TestUser) {
 }
 
 describe("seedDemoFriends", () => {
-  it("adds five friends and one request, however often it runs", async () => {
+  test("adds five friends and one request, however often it runs", async () => {
     const user = await server.addUser();
     await seedDemoFriends(server.context, user.id);
     await seedDemoFriends(server.context, user.id);
@@ -33,7 +33,7 @@ describe("seedDemoFriends", () => {
 });
 
 describe("the friend controls", () => {
-  it("start and then end a friend's session", async () => {
+  test("start and then end a friend's session", async () => {
     const user = await server.addUser();
     await controls.runAction("train", user.id);
     expect((await getFriendList(user)).friends).toMatchObject([{ isTraining: true }]);
@@ -41,14 +41,14 @@ describe("the friend controls", () => {
     expect((await getFriendList(user)).friends).toMatchObject([{ isTraining: false }]);
   });
 
-  it("send each request from a new person", async () => {
+  test("send each request from a new person", async () => {
     const user = await server.addUser();
     await controls.runAction("request", user.id);
     await controls.runAction("request", user.id);
     expect((await getFriendList(user)).incoming).toHaveLength(2);
   });
 
-  it("show a nudge's push once on the recipient's phone", async () => {
+  test("show a nudge's push once on the recipient's phone", async () => {
     const user = await server.addUser();
     const phone = createTestPhone(server);
     phone.permissions.setPermission("notifications", "granted");
@@ -59,7 +59,7 @@ describe("the friend controls", () => {
     expect(phone.notifications.shown).toMatchObject([{ title: "Maya Okafor nudged you" }]);
   });
 
-  it("list the pushes that were sent", async () => {
+  test("list the pushes that were sent", async () => {
     const user = await server.addUser({ displayName: "Ada" });
     await controls.runAction("nudge", user.id);
     const [latestPush] = await controls.listSentPushes();

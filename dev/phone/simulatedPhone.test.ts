@@ -1,5 +1,5 @@
 import type { Wake } from "@/ports/lifecycle";
-import { describe, expect, it, vi } from "vitest";
+import { describe, expect, test, vi } from "vitest";
 import { ALLOW_ALL } from "./permissions";
 import { getPositionAtDistance, HOME_POSITION } from "./positions";
 import { createSimulatedPhone } from "./simulatedPhone";
@@ -24,7 +24,7 @@ function launchPhone() {
 }
 
 describe("the clock", () => {
-  it("fires timers in order, each at its due time", async () => {
+  test("fires timers in order, each at its due time", async () => {
     const { phone, ports } = launchPhone();
     const elapsedMs: number[] = [];
     const recordElapsed = () => elapsedMs.push(ports.clock.getTimeMs() - START_MS);
@@ -35,7 +35,7 @@ describe("the clock", () => {
     expect(elapsedMs).toEqual([100, 300]);
   });
 
-  it("gives the local day in the phone's time zone", () => {
+  test("gives the local day in the phone's time zone", () => {
     const { phone, ports } = launchPhone();
 
     phone.clock.setTimezone("Pacific/Auckland");
@@ -45,7 +45,7 @@ describe("the clock", () => {
 });
 
 describe("a killed process", () => {
-  it("loses its timers", async () => {
+  test("loses its timers", async () => {
     const { phone, ports } = launchPhone();
     const onTimer = vi.fn();
     ports.clock.startTimer(100, onTimer);
@@ -56,7 +56,7 @@ describe("a killed process", () => {
     expect(onTimer).not.toHaveBeenCalled();
   });
 
-  it("never sees a call in flight settle", async () => {
+  test("never sees a call in flight settle", async () => {
     const { phone, ports } = launchPhone();
     const onSettled = vi.fn();
     void ports.storage.getItem("key").finally(onSettled);
@@ -67,7 +67,7 @@ describe("a killed process", () => {
     expect(onSettled).not.toHaveBeenCalled();
   });
 
-  it("cannot write", () => {
+  test("cannot write", () => {
     const { phone, ports } = launchPhone();
 
     phone.app.kill();
@@ -76,7 +76,7 @@ describe("a killed process", () => {
     expect(phone.storage.items.size).toBe(0);
   });
 
-  it("leaves its shield plan running", async () => {
+  test("leaves its shield plan running", async () => {
     const { phone, ports } = launchPhone();
     const transitions = [{ atMs: START_MS + 1000, isShielded: true }];
     await ports.screenTime.applyPlan("user", { isShielded: false, transitions });
@@ -87,7 +87,7 @@ describe("a killed process", () => {
     expect(phone.shield.isShielded()).toBe(true);
   });
 
-  it("is replaced by a headless one for the length of a wake", async () => {
+  test("is replaced by a headless one for the length of a wake", async () => {
     const { phone } = launchPhone();
     phone.app.kill();
     const statuses: string[] = [];
@@ -101,7 +101,7 @@ describe("a killed process", () => {
 });
 
 describe("the geofence", () => {
-  it("replays the side on registration and then reports each crossing once", async () => {
+  test("replays the side on registration and then reports each crossing once", async () => {
     const { phone, ports, listEventTypes } = launchPhone();
     await ports.location.startGeofence(HOME_REGION);
 
@@ -112,7 +112,7 @@ describe("the geofence", () => {
     expect(listEventTypes()).toEqual(["enter", "exit", "enter"]);
   });
 
-  it("reports no real exit after a false one", async () => {
+  test("reports no real exit after a false one", async () => {
     const { phone, ports, listEventTypes } = launchPhone();
     await ports.location.startGeofence(HOME_REGION);
 
@@ -122,7 +122,7 @@ describe("the geofence", () => {
     expect(listEventTypes()).toEqual(["enter", "exit"]);
   });
 
-  it("is silent without precise location", async () => {
+  test("is silent without precise location", async () => {
     const { phone, ports, listEventTypes } = launchPhone();
     phone.location.setPrecise(false);
     await ports.location.startGeofence(HOME_REGION);
@@ -134,7 +134,7 @@ describe("the geofence", () => {
 });
 
 describe("a reinstall", () => {
-  it("keeps only secure storage", async () => {
+  test("keeps only secure storage", async () => {
     const { phone, ports } = launchPhone();
     await ports.storage.setItem("key", "value");
     await ports.secureStorage.setItem("token", "secret");

@@ -1,9 +1,9 @@
 import { randomBytes } from "node:crypto";
-import { expect, it, onTestFinished } from "vitest";
+import { expect, test, onTestFinished } from "vitest";
 import { dropDatabase, ensureDatabase } from "../database/postgres";
 import { loadDevClock } from "./devClock";
 
-it("keeps skipped time across a restart", async () => {
+test("keeps skipped time across a restart", async () => {
   const databaseName = `unlatch_test_${randomBytes(6).toString("hex")}`;
   const databaseUrl = await ensureDatabase(databaseName);
   onTestFinished(() => dropDatabase(databaseName));

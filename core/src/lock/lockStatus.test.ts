@@ -1,4 +1,4 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 import { UNKNOWN_PRESENCE } from "../presence/presenceState";
 import type { LocationAccess } from "../presence/types";
 import { getLockStatus, type LockStatus } from "./lockStatus";
@@ -16,7 +16,7 @@ const AWAY: TrackingState = {
 };
 
 describe("getLockStatus", () => {
-  it.each<[LockStatus["reason"], Partial<TrackingState>]>([
+  test.each<[LockStatus["reason"], Partial<TrackingState>]>([
     ["notAuthorized", { isAuthorized: false, pausedUntilMs: 1 }],
     ["noApps", { appCount: 0, pausedUntilMs: 1 }],
     ["switchedOff", { isLockEnabled: false, pausedUntilMs: 1 }],

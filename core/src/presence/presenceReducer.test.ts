@@ -1,4 +1,4 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 import {
   applyGeofenceEvent,
   applyReading,
@@ -41,7 +41,7 @@ function runSteps(steps: Step[], initial = AT_HOME): Presence {
 }
 
 describe("leaving home", () => {
-  it.each<[string, Step[]]>([
+  test.each<[string, Step[]]>([
     ["two readings", [sendReading(10, 400), sendReading(20, 400)]],
     ["an exit and 60 s", [sendEvent(10, "exit"), waitUntil(70)]],
     [
@@ -77,7 +77,7 @@ describe("leaving home", () => {
     expect(runSteps(steps).side).toBe("away");
   });
 
-  it.each<[string, Step[]]>([
+  test.each<[string, Step[]]>([
     ["one reading", [sendReading(10, 400), waitUntil(3600)]],
     ["an exit, one reading and 59 s", [sendEvent(10, "exit"), sendReading(11, 400), waitUntil(69)]],
     [
@@ -111,29 +111,29 @@ describe("coming home", () => {
   const away = runSteps([sendEvent(10, "exit"), waitUntil(70)]);
   const indoors = { accuracyM: 65 };
 
-  it("is confirmed by two indoor readings whose error circles overlap the boundary", () => {
+  test("is confirmed by two indoor readings whose error circles overlap the boundary", () => {
     const steps = [sendReading(100, 150, indoors), sendReading(110, 150, indoors)];
     expect(runSteps(steps, away).side).toBe("home");
   });
 
-  it("is confirmed by a clear reading and one at the edge", () => {
+  test("is confirmed by a clear reading and one at the edge", () => {
     const steps = [sendReading(100, 150, indoors), sendReading(110, 185, indoors)];
     expect(runSteps(steps, away).side).toBe("home");
   });
 
-  it("is not confirmed by two readings at the edge", () => {
+  test("is not confirmed by two readings at the edge", () => {
     const steps = [sendReading(100, 185, indoors), sendReading(110, 185, indoors)];
     expect(runSteps(steps, away).side).toBe("away");
   });
 
-  it("is not confirmed by late readings from before the exit", () => {
+  test("is not confirmed by late readings from before the exit", () => {
     const steps = [2000, 5000].map((timestampMs) => sendReading(80, 0, { timestampMs }));
     expect(runSteps(steps, away).side).toBe("away");
   });
 });
 
 describe("an ignored input", () => {
-  it.each<[IgnoredReason, Step]>([
+  test.each<[IgnoredReason, Step]>([
     ["stale", sendReading(200, 400, { timestampMs: 20_000 })],
     ["futureTimestamp", sendReading(20, 400, { timestampMs: 600_000 })],
     ["unknownAccuracy", sendReading(20, 400, { accuracyM: null })],
@@ -149,7 +149,7 @@ describe("an ignored input", () => {
     expect(step(presence)).toEqual({ presence, ignoredReason });
   });
 
-  it("is named atEdge when it is too near the boundary to cancel an exit", () => {
+  test("is named atEdge when it is too near the boundary to cancel an exit", () => {
     const presence = runSteps([sendEvent(10, "exit")]);
     expect(sendReading(11, 190)(presence)).toEqual({ presence, ignoredReason: "atEdge" });
   });
@@ -158,30 +158,30 @@ describe("an ignored input", () => {
 describe("after readings unlocked before the system's exit", () => {
   const aheadOfSystem = runSteps([sendReading(10, 400), sendReading(20, 400)]);
 
-  it("location updates run for five minutes", () => {
+  test("location updates run for five minutes", () => {
     expect(needsLocationUpdates(runSteps([sendReading(319, 400)], aheadOfSystem))).toBe(true);
     expect(needsLocationUpdates(runSteps([sendReading(320, 400)], aheadOfSystem))).toBe(false);
   });
 
-  it("location updates stop when the exit arrives", () => {
+  test("location updates stop when the exit arrives", () => {
     expect(needsLocationUpdates(runSteps([sendEvent(30, "exit")], aheadOfSystem))).toBe(false);
   });
 
-  it("an enter soon after is a replay", () => {
+  test("an enter soon after is a replay", () => {
     expect(runSteps([sendEvent(30, "enter"), waitUntil(90)], aheadOfSystem).side).toBe("away");
   });
 
-  it("an enter an hour later is the return", () => {
+  test("an enter an hour later is the return", () => {
     expect(runSteps([sendEvent(3600, "enter"), waitUntil(3660)], aheadOfSystem).side).toBe("home");
   });
 });
 
 describe("an unknown side", () => {
-  it("becomes home with one reading", () => {
+  test("becomes home with one reading", () => {
     expect(runSteps([sendReading(10, 0)], UNKNOWN_PRESENCE).side).toBe("home");
   });
 
-  it("does not become away with one reading", () => {
+  test("does not become away with one reading", () => {
     expect(runSteps([sendReading(10, 400)], UNKNOWN_PRESENCE).side).toBe("unknown");
   });
 });

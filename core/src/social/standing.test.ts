@@ -1,4 +1,4 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 import { getStanding } from "./standing";
 
 function createEntries(xpByUserId: Record<string, number>) {
@@ -12,26 +12,26 @@ function createEntries(xpByUserId: Record<string, number>) {
 }
 
 describe("getStanding", () => {
-  it("chases the friend directly above, not the leader", () => {
+  test("chases the friend directly above, not the leader", () => {
     const standing = getStanding(createEntries({ ada: 900, ben: 350, viewer: 300 }), "viewer");
     expect(standing).toMatchObject({ kind: "chasing", rival: { userId: "ben" }, gapXp: 50 });
   });
 
-  it("chases with no gap after losing a tie", () => {
+  test("chases with no gap after losing a tie", () => {
     const standing = getStanding(createEntries({ ada: 300, viewer: 300 }), "viewer");
     expect(standing).toMatchObject({ kind: "chasing", gapXp: 0 });
   });
 
-  it("measures the lead over the second entry", () => {
+  test("measures the lead over the second entry", () => {
     const standing = getStanding(createEntries({ viewer: 300, ada: 120, ben: 0 }), "viewer");
     expect(standing).toMatchObject({ kind: "leading", rival: { userId: "ada" }, gapXp: 180 });
   });
 
-  it("has no leader before anyone earns XP", () => {
+  test("has no leader before anyone earns XP", () => {
     expect(getStanding(createEntries({ viewer: 0, ada: 0 }), "viewer")?.kind).toBe("noXp");
   });
 
-  it("reports a viewer without friends", () => {
+  test("reports a viewer without friends", () => {
     expect(getStanding(createEntries({ viewer: 0 }), "viewer")?.kind).toBe("noFriends");
   });
 });

@@ -1,5 +1,5 @@
 import { randomInt } from "node:crypto";
-import { afterAll, beforeAll, describe, expect, it } from "vitest";
+import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { startTestServer, type TestServer, type TestUser } from "../../support/testServer";
 import {
   addUserWithPhone,
@@ -46,7 +46,7 @@ const VISIBLE_RELATIONS: Relation[] = ["a stranger", "a removed friend"];
 const HIDDEN_RELATIONS: Relation[] = ["a blocked person", "a person who blocked"];
 
 describe.each([...VISIBLE_RELATIONS, ...HIDDEN_RELATIONS])("%s", (relation) => {
-  it.each([
+  test.each([
     ["GET", ""],
     ["DELETE", ""],
     ["POST", "/nudge"],
@@ -60,22 +60,22 @@ describe.each([...VISIBLE_RELATIONS, ...HIDDEN_RELATIONS])("%s", (relation) => {
     },
   );
 
-  it("has no friend in GET /friends", async () => {
+  test("has no friend in GET /friends", async () => {
     const { viewer } = await addViewerAndOwner(relation);
     expect(await getFriendList(viewer)).toEqual({ friends: [], incoming: [], outgoing: [] });
   });
 
-  it("is alone on the board", async () => {
+  test("is alone on the board", async () => {
     const { viewer } = await addViewerAndOwner(relation);
     expect((await getBoard(viewer)).entries).toMatchObject([{ userId: viewer.id }]);
   });
 
-  it("receives no nudge", async () => {
+  test("receives no nudge", async () => {
     const { viewer } = await addViewerAndOwner(relation);
     expect(await listUndeliveredNudges(viewer)).toEqual([]);
   });
 
-  it("cannot acknowledge the owner's nudge", async () => {
+  test("cannot acknowledge the owner's nudge", async () => {
     const { viewer, owner } = await addViewerAndOwner(relation);
     const friend = await server.addUser();
     await makeFriends(owner, friend);
@@ -84,7 +84,7 @@ describe.each([...VISIBLE_RELATIONS, ...HIDDEN_RELATIONS])("%s", (relation) => {
     expect(await listUndeliveredNudges(friend)).toHaveLength(1);
   });
 
-  it.each([
+  test.each([
     ["POST", "/accept"],
     ["POST", "/decline"],
     ["DELETE", ""],
@@ -101,13 +101,13 @@ describe.each([...VISIBLE_RELATIONS, ...HIDDEN_RELATIONS])("%s", (relation) => {
 });
 
 describe.each(VISIBLE_RELATIONS)("%s sees only name, username and character", (relation) => {
-  it("in search", async () => {
+  test("in search", async () => {
     const { viewer, owner } = await addViewerAndOwner(relation);
     const response = await viewer.sendRequest("GET", `/people?username=${owner.username}`);
     expect(response.json().people).toEqual([getPublicFields(owner)]);
   });
 
-  it("in contact matches", async () => {
+  test("in contact matches", async () => {
     const { viewer, owner, phoneHashes } = await addViewerAndOwner(relation);
     const response = await viewer.sendRequest("POST", "/contacts/match", { phoneHashes });
     expect(response.json().matches).toEqual([
@@ -115,7 +115,7 @@ describe.each(VISIBLE_RELATIONS)("%s sees only name, username and character", (r
     ]);
   });
 
-  it("in a pending request", async () => {
+  test("in a pending request", async () => {
     const { viewer, owner } = await addViewerAndOwner(relation);
     const { id, person } = (await sendFriendRequest(viewer, owner)).json();
     expect(person).toEqual(getPublicFields(owner));
@@ -129,19 +129,19 @@ describe.each(VISIBLE_RELATIONS)("%s sees only name, username and character", (r
 });
 
 describe.each(HIDDEN_RELATIONS)("%s does not find the other person", (relation) => {
-  it("in search", async () => {
+  test("in search", async () => {
     const { viewer, owner } = await addViewerAndOwner(relation);
     const response = await viewer.sendRequest("GET", `/people?username=${owner.username}`);
     expect(response.json().people).toEqual([]);
   });
 
-  it("in contact matches", async () => {
+  test("in contact matches", async () => {
     const { viewer, phoneHashes } = await addViewerAndOwner(relation);
     const response = await viewer.sendRequest("POST", "/contacts/match", { phoneHashes });
     expect(response.json().matches).toEqual([]);
   });
 
-  it.each(["username", "inviteCode"] as const)("by %s", async (field) => {
+  test.each(["username", "inviteCode"] as const)("by %s", async (field) => {
     const { viewer, owner } = await addViewerAndOwner(relation);
     const response = await viewer.sendRequest("POST", "/friends/requests", {
       [field]: owner[field],
@@ -152,7 +152,7 @@ describe.each(HIDDEN_RELATIONS)("%s does not find the other person", (relation) 
 });
 
 describe("a block", () => {
-  it("is listed only for the person who made it", async () => {
+  test("is listed only for the person who made it", async () => {
     const { viewer, owner } = await addViewerAndOwner("a blocked person");
     expect((await owner.sendRequest("GET", "/blocks")).json().people).toEqual([
       getPublicFields(viewer),
@@ -160,19 +160,19 @@ describe("a block", () => {
     expect((await viewer.sendRequest("GET", "/blocks")).json().people).toEqual([]);
   });
 
-  it("cannot be removed by the blocked person", async () => {
+  test("cannot be removed by the blocked person", async () => {
     const { viewer, owner } = await addViewerAndOwner("a blocked person");
     await viewer.sendRequest("DELETE", `/blocks/${owner.id}`);
     expect((await sendFriendRequest(viewer, owner)).statusCode).toBe(404);
   });
 
-  it("leaves two strangers when it is removed", async () => {
+  test("leaves two strangers when it is removed", async () => {
     const { viewer, owner } = await addViewerAndOwner("a blocked person");
     await owner.sendRequest("DELETE", `/blocks/${viewer.id}`);
     expect((await sendFriendRequest(viewer, owner)).json().status).toBe("pending");
   });
 
-  it("cannot name the caller", async () => {
+  test("cannot name the caller", async () => {
     const user = await server.addUser();
     expect((await user.sendRequest("PUT", `/blocks/${user.id}`)).statusCode).toBe(400);
   });

@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from "vitest";
+import { afterAll, beforeAll, beforeEach, describe, expect, test } from "vitest";
 import { createTestPhone } from "../../support/testPhone";
 import {
   startTestServer,
@@ -22,7 +22,7 @@ async function listRankedIds(viewer: TestUser) {
 }
 
 describe("GET /board/week", () => {
-  it("ranks the viewer and their friends by this week's XP", async () => {
+  test("ranks the viewer and their friends by this week's XP", async () => {
     const { ada, ben } = await addFriends(server);
     await uploadSession(ada, "2027-01-02T10:00:00Z", 120);
     await uploadSession(ben, "2027-01-05T10:00:00Z", 45);
@@ -35,21 +35,21 @@ describe("GET /board/week", () => {
     });
   });
 
-  it("gives a tie to the earlier session end, not the earlier upload", async () => {
+  test("gives a tie to the earlier session end, not the earlier upload", async () => {
     const { ada, ben } = await addFriends(server);
     await uploadSession(ada, "2027-01-05T10:00:00Z", 45);
     await uploadSession(ben, "2027-01-05T09:00:00Z", 45);
     expect(await listRankedIds(ada)).toEqual([ben.id, ada.id]);
   });
 
-  it("orders an exact tie by username", async () => {
+  test("orders an exact tie by username", async () => {
     const zoe = await server.addUser({ username: "zoe" });
     const abe = await server.addUser({ username: "abe" });
     await makeFriends(zoe, abe);
     expect(await listRankedIds(zoe)).toEqual([abe.id, zoe.id]);
   });
 
-  it.each([
+  test.each([
     ["Pacific/Kiritimati", "2027-01-10T10:00:00Z"],
     ["Europe/Oslo", "2027-01-10T23:00:00Z"],
     ["Etc/GMT+12", "2027-01-11T12:00:00Z"],
@@ -61,7 +61,7 @@ describe("GET /board/week", () => {
     expect((await getBoard(viewer)).weekStart).toBe("2027-01-11");
   });
 
-  it("counts a friend's session that reached 8 hours without an upload", async () => {
+  test("counts a friend's session that reached 8 hours without an upload", async () => {
     const { ada, ben } = await addFriends(server);
     await uploadSession(ben, "2027-01-06T11:00:00Z", null);
     server.clock.timeMs = Date.parse("2027-01-06T19:00:00Z");
@@ -77,7 +77,7 @@ describe("the board on the phone", () => {
     return { ada, ben, phone, getState: () => phone.getAccount().board.store.getState() };
   }
 
-  it("keeps its entries and update time after an offline restart", async () => {
+  test("keeps its entries and update time after an offline restart", async () => {
     const { phone, getState } = await signInWithFriend();
     await phone.setAirplaneMode(true);
     phone.killApp();
@@ -89,7 +89,7 @@ describe("the board on the phone", () => {
     });
   });
 
-  it("refreshes on reconnecting", async () => {
+  test("refreshes on reconnecting", async () => {
     const { ben, phone, getState } = await signInWithFriend();
     await phone.setAirplaneMode(true);
     await uploadSession(ben, "2027-01-05T10:00:00Z", 45);
@@ -97,7 +97,7 @@ describe("the board on the phone", () => {
     expect(getState().board?.entries[0]).toMatchObject({ userId: ben.id, xp: 70 });
   });
 
-  it("sends one request for simultaneous refreshes", async () => {
+  test("sends one request for simultaneous refreshes", async () => {
     const { phone } = await signInWithFriend();
     const { refreshBoard } = phone.getAccount().board;
     phone.network.requests.length = 0;
@@ -105,7 +105,7 @@ describe("the board on the phone", () => {
     expect(phone.network.requests).toHaveLength(1);
   });
 
-  it("replaces an unreadable stored board", async () => {
+  test("replaces an unreadable stored board", async () => {
     const { ada, phone, getState } = await signInWithFriend();
     phone.killApp();
     phone.storage.items.set(`account/${ada.id}/board`, "{");
@@ -113,7 +113,7 @@ describe("the board on the phone", () => {
     expect(getState().board?.entries).toHaveLength(2);
   });
 
-  it("is not downloaded in a background wake", async () => {
+  test("is not downloaded in a background wake", async () => {
     const { phone } = await signInWithFriend();
     phone.killApp();
     phone.network.requests.length = 0;

@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, describe, expect, it } from "vitest";
+import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { startTestServer, type TestServer } from "../../support/testServer";
 import {
   acceptRequest,
@@ -24,14 +24,14 @@ function addUsers(count: number) {
 }
 
 describe("simultaneous requests", () => {
-  it("store one of ten nudges", async () => {
+  test("store one of ten nudges", async () => {
     const { ada, ben } = await addFriends(server);
     const responses = await Promise.all(Array.from({ length: 10 }, () => sendNudge(ada, ben)));
     expect(getSortedStatuses(responses)).toEqual([200, ...Array(9).fill(429)]);
     expect(await listUndeliveredNudges(ben)).toHaveLength(1);
   });
 
-  it("make one friendship from crossed requests", { repeats: 5 }, async () => {
+  test("make one friendship from crossed requests", { repeats: 5 }, async () => {
     const { ada, ben } = await addStrangers(server);
     const responses = await Promise.all([sendFriendRequest(ada, ben), sendFriendRequest(ben, ada)]);
     expect(getSortedStatuses(responses)).toEqual([200, 200]);
@@ -42,7 +42,7 @@ describe("simultaneous requests", () => {
     });
   });
 
-  it("leave at most 20 outgoing requests", async () => {
+  test("leave at most 20 outgoing requests", async () => {
     const ada = await server.addUser();
     await insertFriendships(server, ada, 19, "pending");
     const recipients = await addUsers(4);
@@ -51,7 +51,7 @@ describe("simultaneous requests", () => {
     expect((await getFriendList(ada)).outgoing).toHaveLength(20);
   });
 
-  it("give the person who accepts no 201st friend", async () => {
+  test("give the person who accepts no 201st friend", async () => {
     const ada = await server.addUser();
     await insertFriendships(server, ada, 199, "accepted");
     const senders = await addUsers(4);
@@ -61,7 +61,7 @@ describe("simultaneous requests", () => {
     expect((await getFriendList(ada)).friends).toHaveLength(200);
   });
 
-  it("give the sender no 201st friend", async () => {
+  test("give the sender no 201st friend", async () => {
     const ada = await server.addUser();
     await insertFriendships(server, ada, 199, "accepted");
     const recipients = await addUsers(4);
@@ -73,7 +73,7 @@ describe("simultaneous requests", () => {
     expect((await getFriendList(ada)).friends).toHaveLength(200);
   });
 
-  it("make no 201st friend from crossed requests", async () => {
+  test("make no 201st friend from crossed requests", async () => {
     const ada = await server.addUser();
     await insertFriendships(server, ada, 199, "accepted");
     const senders = await addUsers(4);
@@ -82,14 +82,14 @@ describe("simultaneous requests", () => {
     expect((await getFriendList(ada)).friends).toHaveLength(200);
   });
 
-  it("leave no friendship when a block races an accept", { repeats: 5 }, async () => {
+  test("leave no friendship when a block races an accept", { repeats: 5 }, async () => {
     const { ada, ben } = await addStrangers(server);
     const id = await createFriendRequest(ada, ben);
     await Promise.all([acceptRequest(ben, id), ada.sendRequest("PUT", `/blocks/${ben.id}`)]);
     expect((await getFriendList(ben)).friends).toEqual([]);
   });
 
-  it("leave no request when a block races it", { repeats: 5 }, async () => {
+  test("leave no request when a block races it", { repeats: 5 }, async () => {
     const { ada, ben } = await addStrangers(server);
     await Promise.all([sendFriendRequest(ben, ada), ada.sendRequest("PUT", `/blocks/${ben.id}`)]);
     expect((await getFriendList(ada)).incoming).toEqual([]);

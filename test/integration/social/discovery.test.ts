@@ -1,6 +1,6 @@
 import type { Contact } from "@/ports/contacts";
 import { findContactMatches } from "@/services/contacts/contactMatching";
-import { afterAll, beforeAll, describe, expect, it } from "vitest";
+import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { createTestPhone } from "../../support/testPhone";
 import { startTestServer, type TestServer, type TestUser } from "../../support/testServer";
 import { addUserWithPhone, hashPhoneNumber } from "./socialFixtures";
@@ -26,7 +26,7 @@ async function matchAddressBook(contacts: Contact[], regionCode = "US") {
 }
 
 describe("contact matching", () => {
-  it.each(["(415) 555-0132", "415.555.0132", "+1 415 555 0132"])(
+  test.each(["(415) 555-0132", "415.555.0132", "+1 415 555 0132"])(
     "matches %s from a US phone",
     async (phoneNumber) => {
       const { matches } = await matchAddressBook([{ name: "Leo", phoneNumbers: [phoneNumber] }]);
@@ -34,7 +34,7 @@ describe("contact matching", () => {
     },
   );
 
-  it.each(["020 7946 0958", "0044 20 7946 0958"])(
+  test.each(["020 7946 0958", "0044 20 7946 0958"])(
     "matches %s from a British phone",
     async (phoneNumber) => {
       const { matches } = await matchAddressBook(
@@ -45,19 +45,19 @@ describe("contact matching", () => {
     },
   );
 
-  it("uploads only the hash of each distinct number", async () => {
+  test("uploads only the hash of each distinct number", async () => {
     const phoneNumbers = ["(415) 555-0132", "415.555.0132"];
     const { requests } = await matchAddressBook([{ name: "Leo", phoneNumbers }]);
     const expectedBody = JSON.stringify({ phoneHashes: [hashPhoneNumber("+14155550132")] });
     expect(requests).toMatchObject([{ body: expectedBody }]);
   });
 
-  it("sends no request for an address book without numbers", async () => {
+  test("sends no request for an address book without numbers", async () => {
     const result = await matchAddressBook([{ name: "Voicemail", phoneNumbers: ["*86"] }]);
     expect(result).toEqual({ matches: [], requests: [] });
   });
 
-  it("matches an address book of 5,000 entries, some without a number", async () => {
+  test("matches an address book of 5,000 entries, some without a number", async () => {
     const contacts = Array.from({ length: 5000 }, (_, index) => ({
       name: `Contact ${index}`,
       phoneNumbers: index % 10 === 0 ? [] : [`(212) 555-${String(index).padStart(4, "0")}`],
@@ -76,19 +76,19 @@ describe("username search", () => {
     return response.json().people.map(({ username }: TestUser) => username);
   }
 
-  it("lists an exact match before longer usernames, without the viewer", async () => {
+  test("lists an exact match before longer usernames, without the viewer", async () => {
     for (const username of ["samantha", "sam", "samir", "busam"])
       await server.addUser({ username });
     const viewer = await server.addUser({ username: "sammy" });
     expect(await searchUsernames(viewer, "@SAM")).toEqual(["sam", "samir", "samantha"]);
   });
 
-  it("takes an underscore literally", async () => {
+  test("takes an underscore literally", async () => {
     for (const username of ["jo_ann", "joyann"]) await server.addUser({ username });
     expect(await searchUsernames(american, "jo_")).toEqual(["jo_ann"]);
   });
 
-  it("omits people who have not chosen a name", async () => {
+  test("omits people who have not chosen a name", async () => {
     await server.addUser({ username: "provisional", onboarded: false });
     expect(await searchUsernames(american, "provisional")).toEqual([]);
   });

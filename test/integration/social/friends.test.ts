@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from "vitest";
+import { afterAll, beforeAll, beforeEach, describe, expect, test } from "vitest";
 import { startTestServer, WEDNESDAY_NOON_MS, type TestServer } from "../../support/testServer";
 import { addFriends, getFriendList, makeFriends, uploadSession } from "./socialFixtures";
 
@@ -12,7 +12,7 @@ beforeEach(() => {
 });
 
 describe("GET /friends", () => {
-  it("lists friends who are training first, then the others by name", async () => {
+  test("lists friends who are training first, then the others by name", async () => {
     const { ada } = await addFriends(server);
     const zoe = await server.addUser({ displayName: "Zoe" });
     await makeFriends(zoe, ada);
@@ -25,7 +25,7 @@ describe("GET /friends", () => {
     ]);
   });
 
-  it("stops marking a friend as training after 8 hours", async () => {
+  test("stops marking a friend as training after 8 hours", async () => {
     const { ada, ben } = await addFriends(server);
     await uploadSession(ben, "2027-01-06T11:00:00Z", null);
     server.clock.timeMs = Date.parse("2027-01-06T19:00:00Z");
@@ -34,7 +34,7 @@ describe("GET /friends", () => {
 });
 
 describe("GET /friends/:userId", () => {
-  it("returns progress and session days, and no clock time", async () => {
+  test("returns progress and session days, and no clock time", async () => {
     const { ada, ben } = await addFriends(server);
     for (const day of ["2026-11-01", "2026-11-02", "2026-11-03", "2027-01-03", "2027-01-05"]) {
       await uploadSession(ben, `${day}T10:00:00Z`, 45);

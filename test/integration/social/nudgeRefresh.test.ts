@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, describe, expect, it } from "vitest";
+import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { createTestPhone } from "../../support/testPhone";
 import { startTestServer, type TestServer } from "../../support/testServer";
 import { addFriends, listUndeliveredNudges, sendNudge } from "./socialFixtures";
@@ -21,38 +21,38 @@ async function createNudgedPhone() {
 }
 
 describe("a nudge without a push gateway", () => {
-  it("is shown when the app opens", async () => {
+  test("is shown when the app opens", async () => {
     const { phone } = await createNudgedPhone();
     await phone.openApp();
     expect(phone.notifications.shown).toMatchObject([{ title: "Ada nudged you" }]);
   });
 
-  it("is shown in a periodic wake", async () => {
+  test("is shown in a periodic wake", async () => {
     const { phone } = await createNudgedPhone();
     await phone.deliverWake({ kind: "periodic" });
     expect(phone.notifications.shown).toHaveLength(1);
   });
 
-  it("is not fetched in a location wake", async () => {
+  test("is not fetched in a location wake", async () => {
     const { phone } = await createNudgedPhone();
     phone.network.requests.length = 0;
     await phone.deliverWake({ kind: "readings", readings: [] });
     expect(phone.network.requests.map(({ path }) => path)).not.toContain("/nudges");
   });
 
-  it("is acknowledged once shown", async () => {
+  test("is acknowledged once shown", async () => {
     const { ben, phone } = await createNudgedPhone();
     await phone.openApp();
     expect(await listUndeliveredNudges(ben)).toEqual([]);
   });
 
-  it("is shown once when two refreshes overlap", async () => {
+  test("is shown once when two refreshes overlap", async () => {
     const { phone } = await createNudgedPhone();
     await Promise.all([phone.openApp(), phone.deliverWake({ kind: "periodic" })]);
     expect(phone.notifications.shown).toHaveLength(1);
   });
 
-  it("is shown once when the acknowledgement fails", async () => {
+  test("is shown once when the acknowledgement fails", async () => {
     const { ben, phone } = await createNudgedPhone();
     const unsubscribe = phone.store.subscribe(({ notifications }) =>
       phone.network.setUnreachable(notifications.length > 0),

@@ -1,6 +1,6 @@
 import type { PushGateway } from "@unlatch/core/contract/pushGateway";
 import { millisecondsInHour } from "date-fns/constants";
-import { afterAll, beforeAll, beforeEach, describe, expect, it, vi } from "vitest";
+import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from "vitest";
 import { createTestPhone } from "../../support/testPhone";
 import { startTestServer, WEDNESDAY_NOON_MS, type TestServer } from "../../support/testServer";
 import {
@@ -27,7 +27,7 @@ beforeEach(() => {
 });
 
 describe("the nudge cooldown", () => {
-  it("answers 429 with the remaining time", async () => {
+  test("answers 429 with the remaining time", async () => {
     const { ada, ben } = await addFriends(server);
     await sendNudge(ada, ben);
     server.clock.timeMs += 11 * millisecondsInHour;
@@ -35,7 +35,7 @@ describe("the nudge cooldown", () => {
     expect([response.statusCode, response.headers["retry-after"]]).toEqual([429, "3600"]);
   });
 
-  it("appears in the friend's profile", async () => {
+  test("appears in the friend's profile", async () => {
     const { ada, ben } = await addFriends(server);
     await sendNudge(ada, ben);
     server.clock.timeMs += 11 * millisecondsInHour;
@@ -43,20 +43,20 @@ describe("the nudge cooldown", () => {
     expect(response.json().nudgeCooldownMs).toBe(millisecondsInHour);
   });
 
-  it("ends after 12 hours", async () => {
+  test("ends after 12 hours", async () => {
     const { ada, ben } = await addFriends(server);
     await sendNudge(ada, ben);
     server.clock.timeMs += 12 * millisecondsInHour;
     expect((await sendNudge(ada, ben)).statusCode).toBe(200);
   });
 
-  it("applies in one direction", async () => {
+  test("applies in one direction", async () => {
     const { ada, ben } = await addFriends(server);
     await sendNudge(ada, ben);
     expect((await sendNudge(ben, ada)).statusCode).toBe(200);
   });
 
-  it("survives removing and re-adding the friend", async () => {
+  test("survives removing and re-adding the friend", async () => {
     const { ada, ben } = await addFriends(server);
     await sendNudge(ada, ben);
     await ada.sendRequest("DELETE", `/friends/${ben.id}`);
@@ -66,33 +66,33 @@ describe("the nudge cooldown", () => {
 });
 
 describe("a nudge", () => {
-  it("is refused while the friend trains", async () => {
+  test("is refused while the friend trains", async () => {
     const { ada, ben } = await addFriends(server);
     await uploadSession(ben, "2027-01-06T11:30:00Z", null);
     expect((await sendNudge(ada, ben)).statusCode).toBe(409);
   });
 
-  it("is sent through the gateway", async () => {
+  test("is sent through the gateway", async () => {
     const { ada, ben } = await addFriends(server);
     const { id } = (await sendNudge(ada, ben)).json();
     const payload = { nudgeId: id, senderId: ada.id, senderName: "Ada" };
     expect(pushGateway.send.mock.calls).toEqual([[ben.id, "nudge", payload]]);
   });
 
-  it("is not listed after its push is delivered", async () => {
+  test("is not listed after its push is delivered", async () => {
     const { ada, ben } = await addFriends(server);
     await sendNudge(ada, ben);
     expect(await listUndeliveredNudges(ben)).toEqual([]);
   });
 
-  it("stays undelivered when its push fails", async () => {
+  test("stays undelivered when its push fails", async () => {
     const { ada, ben } = await addFriends(server);
     pushGateway.send.mockRejectedValue(new Error("Push provider unavailable"));
     expect((await sendNudge(ada, ben)).statusCode).toBe(200);
     expect(await listUndeliveredNudges(ben)).toHaveLength(1);
   });
 
-  it("stays undelivered when its push times out", async () => {
+  test("stays undelivered when its push times out", async () => {
     const { ada, ben } = await addFriends(server);
     pushGateway.send.mockReturnValue(new Promise(() => {}));
     expect((await sendNudge(ada, ben)).statusCode).toBe(200);
@@ -101,7 +101,7 @@ describe("a nudge", () => {
 });
 
 describe("the push token", () => {
-  it("is registered once per launch", async () => {
+  test("is registered once per launch", async () => {
     const user = await server.addUser();
     const phone = createTestPhone(server);
     await phone.signIn(user);

@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, describe, expect, it } from "vitest";
+import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { startTestServer, type TestServer, type TestUser } from "../../support/testServer";
 import { hashPhoneNumber } from "./socialFixtures";
 
@@ -23,26 +23,26 @@ function matchNumbers(user: TestUser, numberCount: number) {
 }
 
 describe("rate limits", () => {
-  it("allow 100 searches", async () => {
+  test("allow 100 searches", async () => {
     const user = await server.addUser();
     expect(await countAllowedRequests(() => user.sendRequest("GET", "/people?username=abc"))).toBe(
       100,
     );
   });
 
-  it("allow 300 friend requests, failed ones included", async () => {
+  test("allow 300 friend requests, failed ones included", async () => {
     const user = await server.addUser();
     const sendUnknownCode = () =>
       user.sendRequest("POST", "/friends/requests", { inviteCode: "00000000" });
     expect(await countAllowedRequests(sendUnknownCode)).toBe(300);
   });
 
-  it("allow 20,000 phone numbers", async () => {
+  test("allow 20,000 phone numbers", async () => {
     const user = await server.addUser();
     expect(await countAllowedRequests(() => matchNumbers(user, 1000))).toBe(20);
   });
 
-  it("count phone numbers, not requests", async () => {
+  test("count phone numbers, not requests", async () => {
     const user = await server.addUser();
     expect(await countAllowedRequests(() => matchNumbers(user, 500))).toBe(40);
   });

@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, describe, expect, it, vi } from "vitest";
+import { afterAll, beforeAll, describe, expect, test, vi } from "vitest";
 import { createTestPhone, type TestPhone } from "../../support/testPhone";
 import { startTestServer, type TestServer } from "../../support/testServer";
 import { registerAccount } from "./registerAccount";
@@ -55,7 +55,7 @@ function expectDeviceErased(phone: TestPhone): void {
 }
 
 describe("signing out", () => {
-  it("lifts the shield and stops all monitoring during a dwell", async () => {
+  test("lifts the shield and stops all monitoring during a dwell", async () => {
     const { phone } = await createRegisteredPhone();
     await phone.leaveHome();
 
@@ -66,7 +66,7 @@ describe("signing out", () => {
     expect(phone.reportedErrors).toEqual([]);
   });
 
-  it("keeps an unsent session and the home zone for the next sign-in", async () => {
+  test("keeps an unsent session and the home zone for the next sign-in", async () => {
     const { phone, signInAgain } = await createRegisteredPhone();
     await phone.setAirplaneMode(true);
     await phone.leaveHome();
@@ -85,7 +85,7 @@ describe("signing out", () => {
     expect(phone.isShielded()).toBe(true);
   });
 
-  it("completes when the periodic task cannot be unregistered", async () => {
+  test("completes when the periodic task cannot be unregistered", async () => {
     const { phone } = await createRegisteredPhone();
     const { lifecycle } = phone.getRuntime().ports;
     vi.spyOn(lifecycle, "setPeriodicWakesEnabled").mockRejectedValueOnce(new Error("Refused"));
@@ -96,7 +96,7 @@ describe("signing out", () => {
     expectTrackingStopped(phone);
   });
 
-  it("leaves alone an account that signed in while its requests were in flight", async () => {
+  test("leaves alone an account that signed in while its requests were in flight", async () => {
     const { phone } = await createRegisteredPhone();
     let finishRequest = () => {};
     vi.spyOn(phone.getAccount().api, "sendRequest").mockReturnValueOnce(
@@ -111,7 +111,7 @@ describe("signing out", () => {
     expect(getAuthStatus(phone)).toBe("signedIn");
   });
 
-  it("stops a geofence that is left over", async () => {
+  test("stops a geofence that is left over", async () => {
     const { phone } = await createRegisteredPhone();
     const { geofence } = phone.store.getState();
     await getAuth(phone).signOut();
@@ -124,7 +124,7 @@ describe("signing out", () => {
 });
 
 describe("another account on the phone", () => {
-  it.each([
+  test.each([
     ["a sign-out", (phone: TestPhone) => getAuth(phone).signOut()],
     ["an expired token", async (phone: TestPhone) => phone.secureStorage.items.clear()],
   ])("gets none of the first one's data after %s", async (_name, endSignIn) => {
@@ -147,7 +147,7 @@ describe("another account on the phone", () => {
 });
 
 describe("after a 401", () => {
-  it("the lock and the recording carry on, and the next sign-in uploads", async () => {
+  test("the lock and the recording carry on, and the next sign-in uploads", async () => {
     const { phone, signInAgain } = await createRegisteredPhone();
     await expireToken(phone);
     phone.killApp();
@@ -164,7 +164,7 @@ describe("after a 401", () => {
     });
   });
 
-  it("the user can stop locking and erase the phone's data", async () => {
+  test("the user can stop locking and erase the phone's data", async () => {
     const { phone } = await createRegisteredPhone();
     await expireToken(phone);
 
@@ -176,7 +176,7 @@ describe("after a 401", () => {
 });
 
 describe("deleting the account", () => {
-  it("lifts the shield, stops the geofence and clears storage", async () => {
+  test("lifts the shield, stops the geofence and clears storage", async () => {
     const { phone } = await createRegisteredPhone();
     await takeTrip(phone);
 
@@ -187,7 +187,7 @@ describe("deleting the account", () => {
     expectDeviceErased(phone);
   });
 
-  it("leaves nothing behind when a sync and a crossing are in flight", async () => {
+  test("leaves nothing behind when a sync and a crossing are in flight", async () => {
     const { phone } = await createRegisteredPhone();
     await takeTrip(phone);
 
@@ -200,7 +200,7 @@ describe("deleting the account", () => {
     expect(phone.reportedErrors).toEqual([]);
   });
 
-  it("completes when the response is lost", async () => {
+  test("completes when the response is lost", async () => {
     const { phone } = await createRegisteredPhone();
     phone.network.loseNextResponse(/DELETE \/me$/);
 
@@ -209,7 +209,7 @@ describe("deleting the account", () => {
     expectDeviceErased(phone);
   });
 
-  it("does not mistake a revoked token for a deletion", async () => {
+  test("does not mistake a revoked token for a deletion", async () => {
     const { phone } = await createRegisteredPhone();
     await phone.getAccount().api.sendRequest({ method: "POST", path: "/auth/logout" });
     phone.network.loseNextResponse(/DELETE \/me$/);
@@ -219,7 +219,7 @@ describe("deleting the account", () => {
     expect(getAuthStatus(phone)).toBe("tokenExpired");
   });
 
-  it("changes nothing on the phone when the request fails", async () => {
+  test("changes nothing on the phone when the request fails", async () => {
     const { phone } = await createRegisteredPhone();
     await phone.setAirplaneMode(true);
 
@@ -231,7 +231,7 @@ describe("deleting the account", () => {
 });
 
 describe("corrupt device data", () => {
-  it("can be erased, which lifts the shield", async () => {
+  test("can be erased, which lifts the shield", async () => {
     const { phone } = await createRegisteredPhone();
     phone.storage.items.set(`account/${phone.getAccount().userId}/tracking`, "{");
     phone.killApp();
@@ -246,7 +246,7 @@ describe("corrupt device data", () => {
 });
 
 describe("a reinstall", () => {
-  it("brings the history back with the lock off", async () => {
+  test("brings the history back with the lock off", async () => {
     const { phone, signInAgain } = await createRegisteredPhone();
     await takeTrip(phone);
     phone.reinstallApp();

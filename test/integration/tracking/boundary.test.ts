@@ -1,9 +1,9 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 import { simulateBoundaryDrift } from "../../../dev/phone/boundaryDrift";
 import { createLockedPhone, MINUTE_MS, SECOND_MS } from "./trackingPhone";
 
 describe("lingering at the boundary", () => {
-  it("starts no session from home", async () => {
+  test("starts no session from home", async () => {
     const phone = await createLockedPhone();
 
     await simulateBoundaryDrift(phone, phone.advanceTime);
@@ -12,7 +12,7 @@ describe("lingering at the boundary", () => {
     expect(phone.listUploadedSessions()).toEqual([]);
   });
 
-  it("does not split a session when the accuracy is poor", async () => {
+  test("does not split a session when the accuracy is poor", async () => {
     const phone = await createLockedPhone();
     await phone.stayAway(30 * MINUTE_MS);
 
@@ -22,7 +22,7 @@ describe("lingering at the boundary", () => {
     expect(phone.listUploadedSessions()).toMatchObject([{ status: "live" }]);
   });
 
-  it("does not split a session when the accuracy is good", async () => {
+  test("does not split a session when the accuracy is good", async () => {
     const phone = await createLockedPhone();
     await phone.stayAway(30 * MINUTE_MS);
 
@@ -34,7 +34,7 @@ describe("lingering at the boundary", () => {
     expect(phone.listUploadedSessions()).toMatchObject([{ status: "live" }]);
   });
 
-  it("runs no location updates and shows no crossing without an event", async () => {
+  test("runs no location updates and shows no crossing without an event", async () => {
     const phone = await createLockedPhone();
     await phone.stayAway(30 * MINUTE_MS);
     phone.geofence.setSuppressed(true);

@@ -1,4 +1,4 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 import { createLockedPhone, DAY_MS, MINUTE_MS, type TrackingPhone } from "./trackingPhone";
 
 const YEAR_MS = 365 * DAY_MS;
@@ -25,19 +25,19 @@ async function createCorrectedPhone(action: (phone: TrackingPhone) => Promise<un
 }
 
 describe("after a clock that was a year ahead is corrected", () => {
-  it("the free pause stays used for 24 hours", async () => {
+  test("the free pause stays used for 24 hours", async () => {
     const phone = await createCorrectedPhone(({ getTracking }) => getTracking().startPause(5));
     await phone.advanceTime(DAY_MS - MINUTE_MS);
     expect(await phone.getTracking().startPause(5)).toBe("allowanceUsed");
   });
 
-  it("the free pause is back after 24 hours", async () => {
+  test("the free pause is back after 24 hours", async () => {
     const phone = await createCorrectedPhone(({ getTracking }) => getTracking().startPause(5));
     await phone.advanceTime(DAY_MS);
     expect(await phone.getTracking().startPause(5)).toBe("started");
   });
 
-  it("the manual start is back after 24 hours", async () => {
+  test("the manual start is back after 24 hours", async () => {
     const phone = await createCorrectedPhone(async ({ stayAway, getTracking }) => {
       await stayAway(MINUTE_MS);
       await getTracking().endSession();
@@ -48,7 +48,7 @@ describe("after a clock that was a year ahead is corrected", () => {
     expect(phone.getView().canStartSession).toBe(true);
   });
 
-  it("readings alone still unlock", async () => {
+  test("readings alone still unlock", async () => {
     const phone = await createCorrectedPhone(takeTrip);
     phone.geofence.setSuppressed(true);
     await phone.leaveHome();
@@ -56,12 +56,12 @@ describe("after a clock that was a year ahead is corrected", () => {
     expect(phone.isShielded()).toBe(false);
   });
 
-  it("the misdated session is refused instead of pending for a year", async () => {
+  test("the misdated session is refused instead of pending for a year", async () => {
     const phone = await createCorrectedPhone(takeTrip);
     expect(getSessionsState(phone)).toMatchObject({ pendingCount: 0, refusedCount: 1 });
   });
 
-  it("a new trip gives the same progress as on the backend", async () => {
+  test("a new trip gives the same progress as on the backend", async () => {
     const phone = await createCorrectedPhone(takeTrip);
     await takeTrip(phone);
     expect(getSessionsState(phone).progress).toMatchObject({
@@ -72,7 +72,7 @@ describe("after a clock that was a year ahead is corrected", () => {
     });
   });
 
-  it("a new trip is the latest session and fills the ring while offline", async () => {
+  test("a new trip is the latest session and fills the ring while offline", async () => {
     const phone = await createCorrectedPhone(async (skewedPhone) => {
       await skewedPhone.setAirplaneMode(true);
       await takeTrip(skewedPhone);
@@ -96,12 +96,12 @@ describe("with the clock turned back two days", () => {
     return phone;
   }
 
-  it("the ring, the week and the streak are those of the displayed day", async () => {
+  test("the ring, the week and the streak are those of the displayed day", async () => {
     const { progress } = getSessionsState(await createPhoneWithStreak());
     expect(progress).toMatchObject({ totalXp: 225, todayMin: 45, weeklyXp: 70, currentStreak: 1 });
   });
 
-  it("nothing is lost once the clock is right again", async () => {
+  test("nothing is lost once the clock is right again", async () => {
     const phone = await createPhoneWithStreak();
     await setClock(phone, 0);
     expect(getSessionsState(phone).progress).toMatchObject({ weeklyXp: 225, currentStreak: 3 });

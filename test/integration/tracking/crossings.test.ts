@@ -1,4 +1,4 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 import { getPositionAtDistance, HOME_POSITION } from "../../../dev/phone/positions";
 import {
   createLockedPhone,
@@ -9,7 +9,7 @@ import {
 } from "./trackingPhone";
 
 describe("a trip with the app dead", () => {
-  it("unlocks, locks again and uploads the session", async () => {
+  test("unlocks, locks again and uploads the session", async () => {
     const phone = await createLockedPhone();
     phone.killApp();
 
@@ -23,7 +23,7 @@ describe("a trip with the app dead", () => {
     expect(phone.reportedErrors).toEqual([]);
   });
 
-  it("opens the apps 60 seconds after an exit without readings", async () => {
+  test("opens the apps 60 seconds after an exit without readings", async () => {
     const phone = await createLockedPhone();
     phone.location.setReadingsWithheld(true);
     const exitMs = phone.getTimeMs();
@@ -40,7 +40,7 @@ describe("a trip with the app dead", () => {
     expect(phone.getView().liveSession?.startMs).toBe(exitMs);
   });
 
-  it("locks the apps 60 seconds after an enter without readings", async () => {
+  test("locks the apps 60 seconds after an enter without readings", async () => {
     const phone = await createLockedPhone();
     await phone.stayAway(45 * MINUTE_MS);
     phone.location.setReadingsWithheld(true);
@@ -58,7 +58,7 @@ describe("a trip with the app dead", () => {
     expect(phone.listUploadedSessions()).toMatchObject([{ endMs: enterMs }]);
   });
 
-  it("keeps an offline trip across a relaunch and uploads it on reconnect", async () => {
+  test("keeps an offline trip across a relaunch and uploads it on reconnect", async () => {
     const phone = await createLockedPhone();
     await phone.setAirplaneMode(true);
     phone.killApp();
@@ -74,7 +74,7 @@ describe("a trip with the app dead", () => {
 });
 
 describe("repeated events", () => {
-  it("records one session when the exit is replayed and enter arrives twice", async () => {
+  test("records one session when the exit is replayed and enter arrives twice", async () => {
     const phone = await createLockedPhone();
     const exitMs = phone.getTimeMs();
     await phone.stayAway(20 * MINUTE_MS);
@@ -100,7 +100,7 @@ describe("drift at home", () => {
     expect(phone.listUploadedSessions()).toEqual([]);
   }
 
-  it("stays locked when enter follows an exit after 20 seconds", async () => {
+  test("stays locked when enter follows an exit after 20 seconds", async () => {
     const phone = await createLockedPhone();
     phone.location.setReadingsWithheld(true);
     await phone.stayAway(20 * SECOND_MS);
@@ -108,7 +108,7 @@ describe("drift at home", () => {
     await expectLockedThroughout(phone);
   });
 
-  it("stays locked when the accuracy swings to 5 km", async () => {
+  test("stays locked when the accuracy swings to 5 km", async () => {
     const phone = await createLockedPhone();
     for (const distanceM of [900, 2500, 1800]) {
       phone.location.injectReading({ ...getPositionAtDistance(distanceM), accuracyM: 5000 });
@@ -117,25 +117,25 @@ describe("drift at home", () => {
     await expectLockedThroughout(phone);
   });
 
-  it("stays locked after one accurate reading outside the zone", async () => {
+  test("stays locked after one accurate reading outside the zone", async () => {
     const phone = await createLockedPhone();
     phone.location.injectReading(getPositionAtDistance(900));
     await expectLockedThroughout(phone);
   });
 
-  it("stays locked when a reading overrules an exit", async () => {
+  test("stays locked when a reading overrules an exit", async () => {
     const phone = await createLockedPhone();
     phone.geofence.injectEvent("exit");
     await expectLockedThroughout(phone);
   });
 
-  it("stays locked when the radius is edited", async () => {
+  test("stays locked when the radius is edited", async () => {
     const phone = await createLockedPhone();
     await phone.getTracking().setHomeZone({ ...HOME_POSITION, radiusM: 100 });
     await expectLockedThroughout(phone);
   });
 
-  it("stays locked when an exit arrives for the old home", async () => {
+  test("stays locked when an exit arrives for the old home", async () => {
     const phone = await createLockedPhone();
     const oldRegionId = phone.store.getState().geofence?.region.id;
     phone.location.setReadingsWithheld(true);
@@ -147,7 +147,7 @@ describe("drift at home", () => {
 });
 
 describe("missing events", () => {
-  it("unlocks and starts the session when the app is opened at the gym", async () => {
+  test("unlocks and starts the session when the app is opened at the gym", async () => {
     const phone = await createLockedPhone();
     phone.killApp();
     phone.geofence.setSuppressed(true);
@@ -160,7 +160,7 @@ describe("missing events", () => {
     expect(phone.getView().liveSession?.startMs).toBe(openedAtMs);
   });
 
-  it.each([1, 10, 120])("unlocks on leaving %i min after an overruled exit", async (delayMin) => {
+  test.each([1, 10, 120])("unlocks on leaving %i min after an overruled exit", async (delayMin) => {
     const phone = await createLockedPhone();
     phone.killApp();
     phone.geofence.injectEvent("exit");
@@ -171,22 +171,25 @@ describe("missing events", () => {
     expect(phone.isShielded()).toBe(false);
   });
 
-  it.each([2, 45])("locks on returning %i min after readings unlocked first", async (delayMin) => {
-    const phone = await createLockedPhone();
-    phone.killApp();
-    phone.geofence.setSuppressed(true);
-    await phone.leaveHome();
-    phone.geofence.setSuppressed(false);
-    phone.location.deliverUpdate();
-    await phone.advanceTime(delayMin * MINUTE_MS);
-    expect(phone.isShielded()).toBe(false);
+  test.each([2, 45])(
+    "locks on returning %i min after readings unlocked first",
+    async (delayMin) => {
+      const phone = await createLockedPhone();
+      phone.killApp();
+      phone.geofence.setSuppressed(true);
+      await phone.leaveHome();
+      phone.geofence.setSuppressed(false);
+      phone.location.deliverUpdate();
+      await phone.advanceTime(delayMin * MINUTE_MS);
+      expect(phone.isShielded()).toBe(false);
 
-    await phone.stayHome(MINUTE_MS);
+      await phone.stayHome(MINUTE_MS);
 
-    expect(phone.isShielded()).toBe(true);
-  });
+      expect(phone.isShielded()).toBe(true);
+    },
+  );
 
-  it("unlocks in a periodic wake when neither events nor updates arrive", async () => {
+  test("unlocks in a periodic wake when neither events nor updates arrive", async () => {
     const phone = await createLockedPhone({
       periodicWakeIntervalMs: 15 * MINUTE_MS,
       locationUpdateIntervalMs: Infinity,
@@ -203,7 +206,7 @@ describe("missing events", () => {
 });
 
 describe("location updates", () => {
-  it("run only while a crossing is pending", async () => {
+  test("run only while a crossing is pending", async () => {
     const phone = await createLockedPhone();
     expect(phone.areUpdatesRunning()).toBe(false);
     await phone.leaveHome();
@@ -212,7 +215,7 @@ describe("location updates", () => {
     expect(phone.areUpdatesRunning()).toBe(false);
   });
 
-  it("stop within six minutes when the system keeps disagreeing", async () => {
+  test("stop within six minutes when the system keeps disagreeing", async () => {
     const phone = await createLockedPhone();
     phone.killApp();
     phone.geofence.injectEvent("exit");
@@ -221,7 +224,7 @@ describe("location updates", () => {
     expect(phone.areUpdatesRunning()).toBe(false);
   });
 
-  it("stop at launch when an earlier process left them running", async () => {
+  test("stop at launch when an earlier process left them running", async () => {
     const phone = await createLockedPhone();
     phone.killApp();
     await phone.location.port.startUpdates();
@@ -229,7 +232,7 @@ describe("location updates", () => {
     expect(phone.areUpdatesRunning()).toBe(false);
   });
 
-  it("are not replaced by readings in periodic wakes at home", async () => {
+  test("are not replaced by readings in periodic wakes at home", async () => {
     const phone = await createLockedPhone({ periodicWakeIntervalMs: 15 * MINUTE_MS });
     phone.killApp();
     const readingCount = phone.location.getReadingCount();

@@ -1,5 +1,5 @@
 import { toSessionUpload } from "@unlatch/core/sessions/wireFormat";
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 import {
   AWAY_DISTANCE_M,
   getPositionAtDistance,
@@ -24,12 +24,12 @@ async function createPhoneSetUpAway() {
 }
 
 describe("starting a session", () => {
-  it("unlocks without a session when the phone is first found away", async () => {
+  test("unlocks without a session when the phone is first found away", async () => {
     const phone = await createPhoneSetUpAway();
     expect(phone.getView()).toMatchObject({ lock: { state: "unlocked" }, liveSession: null });
   });
 
-  it("records a trip while the lock is switched off", async () => {
+  test("records a trip while the lock is switched off", async () => {
     const phone = await createLockedPhone();
     await phone.getTracking().setLockEnabled(false);
     await phone.stayAway(45 * MINUTE_MS);
@@ -39,7 +39,7 @@ describe("starting a session", () => {
     expect(phone.listUploadedSessions()).toMatchObject([{ durationMin: 45 }]);
   });
 
-  it("records a trip during a pause", async () => {
+  test("records a trip during a pause", async () => {
     const phone = await createLockedPhone();
     await phone.getTracking().startPause(30);
     await phone.stayAway(25 * MINUTE_MS);
@@ -47,7 +47,7 @@ describe("starting a session", () => {
     expect(phone.listUploadedSessions()).toMatchObject([{ durationMin: 25 }]);
   });
 
-  it("keeps the goal and time zone of the exit when it is confirmed later", async () => {
+  test("keeps the goal and time zone of the exit when it is confirmed later", async () => {
     const phone = await createLockedPhone({ profile: { dailyGoalMin: 60 } });
     phone.location.setReadingsWithheld(true);
     await phone.leaveHome();
@@ -63,13 +63,13 @@ describe("starting a session", () => {
 });
 
 describe("a manual session", () => {
-  it("cannot start at home", async () => {
+  test("cannot start at home", async () => {
     const phone = await createLockedPhone();
     await phone.getTracking().startSession();
     expect(phone.getView()).toMatchObject({ canStartSession: false, liveSession: null });
   });
 
-  it("ends on coming home", async () => {
+  test("ends on coming home", async () => {
     const phone = await createPhoneSetUpAway();
     await phone.getTracking().startSession();
     await phone.advanceTime(40 * MINUTE_MS);
@@ -77,7 +77,7 @@ describe("a manual session", () => {
     expect(phone.listUploadedSessions()).toMatchObject([{ source: "manual", durationMin: 40 }]);
   });
 
-  it("is available once a day", async () => {
+  test("is available once a day", async () => {
     const phone = await createPhoneSetUpAway();
     await phone.getTracking().startSession();
     await phone.getTracking().endSession();
@@ -90,14 +90,14 @@ describe("a manual session", () => {
 });
 
 describe("ending a session", () => {
-  it("does nothing when none is live", async () => {
+  test("does nothing when none is live", async () => {
     const phone = await createLockedPhone();
     await phone.getTracking().endSession();
     await phone.waitUntilIdle();
     expect(phone.listUploadedSessions()).toEqual([]);
   });
 
-  it("by hand leaves the apps open and starts no other", async () => {
+  test("by hand leaves the apps open and starts no other", async () => {
     const phone = await createLockedPhone();
     await phone.stayAway(30 * MINUTE_MS);
 
@@ -109,7 +109,7 @@ describe("ending a session", () => {
     expect(phone.listUploadedSessions()).toMatchObject([{ status: "ended", durationMin: 30 }]);
   });
 
-  it("is stamped at 8 hours when it is noticed later", async () => {
+  test("is stamped at 8 hours when it is noticed later", async () => {
     const phone = await createLockedPhone();
     await phone.setAirplaneMode(true);
     phone.killApp();
@@ -122,7 +122,7 @@ describe("ending a session", () => {
     expect(phone.getView()).toMatchObject({ lock: { state: "unlocked" }, liveSession: null });
   });
 
-  it("is dated from an enter whose dwell spans the 8-hour limit", async () => {
+  test("is dated from an enter whose dwell spans the 8-hour limit", async () => {
     const phone = await createLockedPhone();
     phone.killApp();
     await phone.stayAway(479.5 * MINUTE_MS);
@@ -134,7 +134,7 @@ describe("ending a session", () => {
     expect(phone.listUploadedSessions()).toMatchObject([{ durationMin: 479 }]);
   });
 
-  it("subtracts the use of blocked apps from the focus time", async () => {
+  test("subtracts the use of blocked apps from the focus time", async () => {
     const phone = await createLockedPhone();
     phone.shield.setBlockedUsageMs(7 * MINUTE_MS);
     await phone.stayAway(45 * MINUTE_MS);
@@ -142,7 +142,7 @@ describe("ending a session", () => {
     expect(phone.listUploadedSessions()).toMatchObject([{ focusMin: 38, xp: 70 }]);
   });
 
-  it("is not done by a second phone that comes home", async () => {
+  test("is not done by a second phone that comes home", async () => {
     const phone = await createLockedPhone();
     await phone.stayAway(10 * MINUTE_MS);
     const secondPhone = createTestPhone(phone.backend);
@@ -157,7 +157,7 @@ describe("ending a session", () => {
     expect(phone.listUploadedSessions()).toMatchObject([{ status: "live" }]);
   });
 
-  it("on another phone clears the live session here", async () => {
+  test("on another phone clears the live session here", async () => {
     const phone = await createLockedPhone();
     await phone.stayAway(40 * MINUTE_MS);
     phone.user.saveSessions([toSessionUpload(endSession(phone.getView().liveSession!, 30))]);
@@ -170,13 +170,13 @@ describe("ending a session", () => {
 });
 
 describe("editing home", () => {
-  it("clamps the radius", async () => {
+  test("clamps the radius", async () => {
     const phone = await createLockedPhone();
     await phone.getTracking().setHomeZone({ ...HOME_POSITION, radiusM: 5000 });
     expect(phone.getView().homeZone?.radiusM).toBe(1000);
   });
 
-  it("unlocks without a session when a smaller zone excludes the position", async () => {
+  test("unlocks without a session when a smaller zone excludes the position", async () => {
     const phone = await createLockedPhone();
     await phone.moveToDistance(150);
 
@@ -188,7 +188,7 @@ describe("editing home", () => {
     expect(phone.listUploadedSessions()).toEqual([]);
   });
 
-  it("locks and ends the session when home moves to the current position", async () => {
+  test("locks and ends the session when home moves to the current position", async () => {
     const phone = await createLockedPhone();
     await phone.stayAway(30 * MINUTE_MS);
 

@@ -1,4 +1,4 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 import {
   createLockedPhone,
   DAY_MS,
@@ -13,7 +13,7 @@ function getMsUntilMidnight(phone: TrackingPhone): number {
 }
 
 describe("the end of a pause", () => {
-  it("updates the view while the app is open", async () => {
+  test("updates the view while the app is open", async () => {
     const phone = await createLockedPhone();
     const untilMs = phone.getTimeMs() + 5 * MINUTE_MS;
     await phone.getTracking().startPause(5);
@@ -24,7 +24,7 @@ describe("the end of a pause", () => {
     expect(phone.getView().lock).toEqual({ state: "locked", reason: "atHome" });
   });
 
-  it("locks on time across midnight with the app killed", async () => {
+  test("locks on time across midnight with the app killed", async () => {
     const phone = await createLockedPhone();
     await phone.advanceTime(getMsUntilMidnight(phone) - 10 * MINUTE_MS);
     await phone.getTracking().startPause(30);
@@ -36,7 +36,7 @@ describe("the end of a pause", () => {
     expect(phone.isShielded()).toBe(true);
   });
 
-  it("locks only for the rest of an exit's dwell with the app killed", async () => {
+  test("locks only for the rest of an exit's dwell with the app killed", async () => {
     const phone = await createLockedPhone();
     await phone.getTracking().startPause(5);
     await phone.advanceTime(4.5 * MINUTE_MS);
@@ -50,7 +50,7 @@ describe("the end of a pause", () => {
     expect(phone.isShielded()).toBe(false);
   });
 
-  it("leaves the apps open when the user is away", async () => {
+  test("leaves the apps open when the user is away", async () => {
     const phone = await createLockedPhone();
     await phone.getTracking().startPause(5);
     phone.killApp();
@@ -58,7 +58,7 @@ describe("the end of a pause", () => {
     expect(phone.isShielded()).toBe(false);
   });
 
-  it("appears in the history at its own time after a relaunch", async () => {
+  test("appears in the history at its own time after a relaunch", async () => {
     const phone = await createLockedPhone();
     const startMs = phone.getTimeMs();
     await phone.getTracking().startPause(5);
@@ -75,19 +75,19 @@ describe("the end of a pause", () => {
 });
 
 describe("the pause allowance", () => {
-  it("gives a free user one pause a day, offline too", async () => {
+  test("gives a free user one pause a day, offline too", async () => {
     const phone = await createLockedPhone();
     await phone.setAirplaneMode(true);
     const { startPause } = phone.getTracking();
     expect(await Promise.all([startPause(5), startPause(5)])).toEqual(["started", "allowanceUsed"]);
   });
 
-  it("refuses a free user more than 30 minutes", async () => {
+  test("refuses a free user more than 30 minutes", async () => {
     const phone = await createLockedPhone();
     expect(await phone.getTracking().startPause(60)).toBe("allowanceUsed");
   });
 
-  it("is renewed at midnight, while yesterday's pause still runs", async () => {
+  test("is renewed at midnight, while yesterday's pause still runs", async () => {
     const phone = await createLockedPhone();
     await phone.advanceTime(getMsUntilMidnight(phone) - 10 * MINUTE_MS);
     await phone.getTracking().startPause(30);
@@ -98,7 +98,7 @@ describe("the pause allowance", () => {
     expect(phone.getView().pauseOptionsMin).toEqual([5, 15, 30]);
   });
 
-  it("is unlimited as soon as the user has Pro", async () => {
+  test("is unlimited as soon as the user has Pro", async () => {
     const phone = await createLockedPhone();
     await phone.getTracking().startPause(5);
     phone.user.updateProfile({ pro: true });
@@ -109,7 +109,7 @@ describe("the pause allowance", () => {
     expect(await phone.getTracking().startPause(120)).toBe("started");
   });
 
-  it("is not charged for a pause whose re-lock cannot be scheduled", async () => {
+  test("is not charged for a pause whose re-lock cannot be scheduled", async () => {
     const phone = await createLockedPhone();
     phone.shield.setSchedulingRefused(true);
 
@@ -121,7 +121,7 @@ describe("the pause allowance", () => {
 });
 
 describe("setting the clock back", () => {
-  it("ends a running pause and gives no new one", async () => {
+  test("ends a running pause and gives no new one", async () => {
     const phone = await createLockedPhone();
     await phone.getTracking().startPause(30);
 
@@ -132,7 +132,7 @@ describe("setting the clock back", () => {
     expect(await phone.getTracking().startPause(5)).toBe("allowanceUsed");
   });
 
-  it("gives a live session a duration of zero, and uploads it", async () => {
+  test("gives a live session a duration of zero, and uploads it", async () => {
     const phone = await createLockedPhone();
     await phone.stayAway(30 * MINUTE_MS);
 
@@ -144,7 +144,7 @@ describe("setting the clock back", () => {
     expect(phone.getAccount().sessions.store.getState().pendingCount).toBe(0);
   });
 
-  it("restarts a dwell instead of prolonging it", async () => {
+  test("restarts a dwell instead of prolonging it", async () => {
     const phone = await createLockedPhone();
     await phone.stayAway(30 * MINUTE_MS);
     phone.location.setReadingsWithheld(true);

@@ -1,4 +1,4 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 import { createLockedPhone, HOUR_MS, MINUTE_MS } from "./trackingPhone";
 
 const WAKE_INTERVAL_MS = 15 * MINUTE_MS;
@@ -10,7 +10,7 @@ async function createKilledPhone() {
 }
 
 describe("after Android has dropped the geofence unnoticed", () => {
-  it("the next trip still unlocks", async () => {
+  test("the next trip still unlocks", async () => {
     const phone = await createKilledPhone();
     phone.store.setState({ geofence: null });
     await phone.advanceTime(WAKE_INTERVAL_MS);
@@ -20,7 +20,7 @@ describe("after Android has dropped the geofence unnoticed", () => {
     expect(phone.isShielded()).toBe(false);
   });
 
-  it("the return still locks", async () => {
+  test("the return still locks", async () => {
     const phone = await createKilledPhone();
     await phone.stayAway(45 * MINUTE_MS);
     phone.store.setState({ geofence: null });
@@ -32,7 +32,7 @@ describe("after Android has dropped the geofence unnoticed", () => {
 });
 
 describe("a periodic wake", () => {
-  it("locks again after a false exit that no reading could check", async () => {
+  test("locks again after a false exit that no reading could check", async () => {
     const phone = await createKilledPhone();
     phone.location.setReadingsWithheld(true);
     phone.geofence.injectEvent("exit");
@@ -45,7 +45,7 @@ describe("a periodic wake", () => {
     expect(phone.isShielded()).toBe(true);
   });
 
-  it("takes no reading once readings have proven the trip", async () => {
+  test("takes no reading once readings have proven the trip", async () => {
     const phone = await createKilledPhone();
     await phone.stayAway(MINUTE_MS);
     const readingCount = phone.location.getReadingCount();

@@ -1,4 +1,4 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 import { ALLOW_ALL } from "../../../dev/phone/permissions";
 import {
   createLockedPhone,
@@ -11,7 +11,7 @@ import {
 type AccessChange = [name: string, applyChange: (phone: TrackingPhone) => void];
 
 describe("screen time", () => {
-  it("turns the lock off when it is refused, and on after trying again", async () => {
+  test("turns the lock off when it is refused, and on after trying again", async () => {
     const phone = await createLockedPhone({ autoAnswers: { ...ALLOW_ALL, screenTime: "denied" } });
     expect(phone.getView().lock).toEqual({ state: "off", reason: "notAuthorized" });
 
@@ -21,7 +21,7 @@ describe("screen time", () => {
     expect(phone.isShielded()).toBe(true);
   });
 
-  it("asks for the apps again when a new approval invalidates the selection", async () => {
+  test("asks for the apps again when a new approval invalidates the selection", async () => {
     const phone = await createLockedPhone();
     phone.killApp();
     phone.shield.port.requestAuthorization = async () => ({
@@ -36,7 +36,7 @@ describe("screen time", () => {
     expect(phone.getView().lock).toEqual({ state: "off", reason: "noApps" });
   });
 
-  it("stays denied when iOS reports undetermined after a refusal", async () => {
+  test("stays denied when iOS reports undetermined after a refusal", async () => {
     const phone = await createSignedInPhone();
     phone.killApp();
     phone.shield.port.requestAuthorization = async () => ({
@@ -51,7 +51,7 @@ describe("screen time", () => {
     expect(phone.getView().authorization.status).toBe("denied");
   });
 
-  it("keeps the shield when a background wake reads undetermined", async () => {
+  test("keeps the shield when a background wake reads undetermined", async () => {
     const phone = await createLockedPhone();
     phone.killApp();
 
@@ -64,14 +64,14 @@ describe("screen time", () => {
 });
 
 describe("location refused in onboarding", () => {
-  it("keeps the lock on away from home", async () => {
+  test("keeps the lock on away from home", async () => {
     const phone = await createLockedPhone({ autoAnswers: { ...ALLOW_ALL, location: "denied" } });
     await phone.stayAway(HOUR_MS);
     await phone.reopenApp();
     expect(phone.getView().lock).toEqual({ state: "locked", reason: "locationDenied" });
   });
 
-  it("starts the geofence in a periodic wake once it is allowed in Settings", async () => {
+  test("starts the geofence in a periodic wake once it is allowed in Settings", async () => {
     const phone = await createLockedPhone({ autoAnswers: { ...ALLOW_ALL, location: "denied" } });
     phone.killApp();
     phone.permissions.setPermission("location", "always");
@@ -87,7 +87,7 @@ describe.each<AccessChange>([
   ["permission denied", (phone) => phone.permissions.setPermission("location", "denied")],
   ["services off", (phone) => phone.location.setServicesEnabled(false)],
 ])("location withdrawn mid-session: %s", (_name, applyChange) => {
-  it("ends the session and locks when it is noticed", async () => {
+  test("ends the session and locks when it is noticed", async () => {
     const phone = await createLockedPhone();
     await phone.stayAway(30 * MINUTE_MS);
     applyChange(phone);
@@ -113,7 +113,7 @@ describe.each<AccessChange>([
     return phone;
   }
 
-  it("locks and ends the session two hours after the last proof", async () => {
+  test("locks and ends the session two hours after the last proof", async () => {
     const phone = await createPhoneOpenedAtGym();
     phone.killApp();
 
@@ -128,7 +128,7 @@ describe.each<AccessChange>([
     expect(phone.listUploadedSessions()).toMatchObject([{ status: "ended", durationMin: 120 }]);
   });
 
-  it("restarts the two hours with each proof", async () => {
+  test("restarts the two hours with each proof", async () => {
     const phone = await createPhoneOpenedAtGym();
     await phone.advanceTime(1.5 * HOUR_MS);
 
@@ -138,7 +138,7 @@ describe.each<AccessChange>([
     expect(phone.isShielded()).toBe(false);
   });
 
-  it("unlocks without a second session after the two hours", async () => {
+  test("unlocks without a second session after the two hours", async () => {
     const phone = await createPhoneOpenedAtGym();
     await phone.advanceTime(3 * HOUR_MS);
     await phone.reopenApp();
@@ -147,7 +147,7 @@ describe.each<AccessChange>([
 });
 
 describe("precise location off", () => {
-  it("uses a radius of 500 m and keeps the saved one", async () => {
+  test("uses a radius of 500 m and keeps the saved one", async () => {
     const phone = await createLockedPhone();
     phone.location.setPrecise(false);
     await phone.reopenApp();
@@ -158,7 +158,7 @@ describe("precise location off", () => {
 });
 
 describe("a position request that never resolves", () => {
-  it("times out as inconclusive", async () => {
+  test("times out as inconclusive", async () => {
     const phone = await createLockedPhone();
     phone.location.setReadingsWithheld(true);
     const check = phone.getTracking().checkLocation();
@@ -166,7 +166,7 @@ describe("a position request that never resolves", () => {
     expect(await check).toBe("inconclusive");
   });
 
-  it("does not block other inputs", async () => {
+  test("does not block other inputs", async () => {
     const phone = await createLockedPhone();
     phone.location.setReadingsWithheld(true);
     void phone.getTracking().checkLocation();

@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, describe, expect, it } from "vitest";
+import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import {
   AWAY_DISTANCE_M,
   getPositionAtDistance,
@@ -54,7 +54,7 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 describe("the requests of a full journey", () => {
-  it("contain no coordinate", () => {
+  test("contain no coordinate", () => {
     const isoInstantPattern = /\d{4}-\d\d-\d\dT[\d:.]+Z/g;
     const sentText = JSON.stringify(requests).replace(isoInstantPattern, "");
     const positions = [HOME_POSITION, getPositionAtDistance(AWAY_DISTANCE_M)];
@@ -63,11 +63,11 @@ describe("the requests of a full journey", () => {
     }
   });
 
-  it("contain no selected app", () => {
+  test("contain no selected app", () => {
     for (const appId of SELECTED_APP_IDS) expect(JSON.stringify(requests)).not.toContain(appId);
   });
 
-  it("have only these body fields", () => {
+  test("have only these body fields", () => {
     const fieldNames = listFieldNames(requests.map(({ body }) => JSON.parse(body ?? "null")));
     expect([...new Set(fieldNames)].sort()).toEqual([
       "code",

@@ -1,6 +1,6 @@
 import type { HistoryPage } from "@unlatch/core/contract/sessions";
 import fc from "fast-check";
-import { describe, expect, it, onTestFinished } from "vitest";
+import { describe, expect, test, onTestFinished } from "vitest";
 import { createFakeBackend } from "../../support/fakeBackend";
 import { createTestPhone, type TestPhone } from "../../support/testPhone";
 import { startTestServer } from "../../support/testServer";
@@ -22,7 +22,7 @@ async function expectEqualTotals(phone: TestPhone): Promise<void> {
 }
 
 describe("random crossings, repeats, kills and network faults", { timeout: 10 * MINUTE_MS }, () => {
-  it("lose and double no session in 1,000 days against the fake backend", async () => {
+  test("lose and double no session in 1,000 days against the fake backend", async () => {
     const property = fc.asyncProperty(createDaysArbitrary(20), async (days) => {
       const backend = createFakeBackend();
       const user = backend.addUser();
@@ -37,7 +37,7 @@ describe("random crossings, repeats, kills and network faults", { timeout: 10 * 
     await fc.assert(property, { seed: SEED, numRuns: 50, endOnFailure: true });
   });
 
-  it("lose and double no session in 30 days against the real backend", async () => {
+  test("lose and double no session in 30 days against the real backend", async () => {
     const server = await startTestServer();
     onTestFinished(server.close);
     const property = fc.asyncProperty(createDaysArbitrary(10), async (days) => {

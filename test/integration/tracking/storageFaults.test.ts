@@ -1,8 +1,8 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 import { createLockedPhone, MINUTE_MS } from "./trackingPhone";
 
 describe("unreadable storage during a wake", () => {
-  it.each([/./, /tracking$/])("overwrites nothing when %s fails", async (keys) => {
+  test.each([/./, /tracking$/])("overwrites nothing when %s fails", async (keys) => {
     const phone = await createLockedPhone();
     phone.killApp();
     const { storage, secureStorage } = phone.takeSnapshot();
@@ -17,7 +17,7 @@ describe("unreadable storage during a wake", () => {
     expect(phone.isShielded()).toBe(false);
   });
 
-  it("keeps the time of an exit when the process outlives the failure", async () => {
+  test("keeps the time of an exit when the process outlives the failure", async () => {
     const phone = await createLockedPhone();
     phone.killApp();
     phone.storage.setReadsFailing(true);
@@ -31,7 +31,7 @@ describe("unreadable storage during a wake", () => {
     expect(phone.getView().liveSession?.startMs).toBe(exitMs);
   });
 
-  it("records the trip and signs nobody out when the token is unreadable", async () => {
+  test("records the trip and signs nobody out when the token is unreadable", async () => {
     const phone = await createLockedPhone();
     phone.killApp();
     phone.secureStorage.setReadsFailing(true);
@@ -63,14 +63,14 @@ describe.each([
     return { phone, key: `account/${phone.user.id}/${name}` };
   }
 
-  it("does not stop the unlock while unreadable", async () => {
+  test("does not stop the unlock while unreadable", async () => {
     const { phone } = await createPhoneWithHistory();
     phone.storage.setReadsFailing(new RegExp(name));
     await phone.stayAway(MINUTE_MS);
     expect(phone.isShielded()).toBe(false);
   });
 
-  it("is not overwritten while unreadable", async () => {
+  test("is not overwritten while unreadable", async () => {
     const { phone, key } = await createPhoneWithHistory();
     const storedValue = phone.storage.items.get(key);
     phone.storage.setReadsFailing(new RegExp(name));
@@ -78,7 +78,7 @@ describe.each([
     expect(phone.storage.items.get(key)).toBe(storedValue);
   });
 
-  it("loses no session once the same process can read it again", async () => {
+  test("loses no session once the same process can read it again", async () => {
     const { phone } = await createPhoneWithHistory();
     phone.storage.setReadsFailing(new RegExp(name));
     await phone.openApp();
@@ -91,7 +91,7 @@ describe.each([
     expect(phone.getAccount().sessions.store.getState().progress.totalXp).toBe(105);
   });
 
-  it("is rebuilt when corrupt, with one error report", async () => {
+  test("is rebuilt when corrupt, with one error report", async () => {
     const { phone, key } = await createPhoneWithHistory();
     phone.storage.items.set(key, "{");
     await phone.openApp();
@@ -107,7 +107,7 @@ describe.each([
 });
 
 describe("a wake that finds the session history in need of repair", () => {
-  it("stores its event before anything else", async () => {
+  test("stores its event before anything else", async () => {
     const phone = await createLockedPhone();
     await phone.stayAway(45 * MINUTE_MS);
     await phone.stayHome(MINUTE_MS);
@@ -126,7 +126,7 @@ describe("a wake that finds the session history in need of repair", () => {
 });
 
 describe("a reading that JSON cannot represent", () => {
-  it("leaves the stored state readable after a kill", async () => {
+  test("leaves the stored state readable after a kill", async () => {
     const phone = await createLockedPhone();
     phone.killAfterWrites(1);
     phone.location.injectReading({ lat: NaN });
@@ -141,19 +141,22 @@ describe("a reading that JSON cannot represent", () => {
 describe("a kill between two storage writes", () => {
   const writeCounts = Array.from({ length: 16 }, (_, index) => index + 1);
 
-  it.each(writeCounts)("after write %i of each crossing keeps one session", async (writeCount) => {
-    const phone = await createLockedPhone();
-    phone.killApp();
-    const startMs = phone.getTimeMs();
+  test.each(writeCounts)(
+    "after write %i of each crossing keeps one session",
+    async (writeCount) => {
+      const phone = await createLockedPhone();
+      phone.killApp();
+      const startMs = phone.getTimeMs();
 
-    const cancelKill = phone.killAfterWrites(writeCount);
-    await phone.stayAway(45 * MINUTE_MS);
-    cancelKill();
-    const cancelSecondKill = phone.killAfterWrites(writeCount);
-    await phone.stayHome(10 * MINUTE_MS);
-    cancelSecondKill();
-    await phone.openApp();
+      const cancelKill = phone.killAfterWrites(writeCount);
+      await phone.stayAway(45 * MINUTE_MS);
+      cancelKill();
+      const cancelSecondKill = phone.killAfterWrites(writeCount);
+      await phone.stayHome(10 * MINUTE_MS);
+      cancelSecondKill();
+      await phone.openApp();
 
-    expect(phone.listUploadedSessions()).toMatchObject([{ startMs, durationMin: 45, xp: 70 }]);
-  });
+      expect(phone.listUploadedSessions()).toMatchObject([{ startMs, durationMin: 45, xp: 70 }]);
+    },
+  );
 });

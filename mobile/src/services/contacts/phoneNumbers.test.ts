@@ -1,8 +1,8 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 import { normalizePhoneNumber } from "./phoneNumbers";
 
 describe("normalizePhoneNumber", () => {
-  it.each([
+  test.each([
     "(415) 555-0132",
     "415.555.0132",
     "+1 415 555 0132",
@@ -14,19 +14,22 @@ describe("normalizePhoneNumber", () => {
     expect(normalizePhoneNumber(text, "US")).toBe("+14155550132");
   });
 
-  it.each(["020 7946 0958", "0044 20 7946 0958", "+44 (0)20 7946 0958"])(
+  test.each(["020 7946 0958", "0044 20 7946 0958", "+44 (0)20 7946 0958"])(
     "reads %j on a British phone",
     (text) => {
       expect(normalizePhoneNumber(text, "GB")).toBe("+442079460958");
     },
   );
 
-  it.each([null, "ZZ"])("reads only international numbers when the region is %j", (regionCode) => {
-    expect(normalizePhoneNumber("+1 415 555 0132", regionCode)).toBe("+14155550132");
-    expect(normalizePhoneNumber("415 555 0132", regionCode)).toBeNull();
-  });
+  test.each([null, "ZZ"])(
+    "reads only international numbers when the region is %j",
+    (regionCode) => {
+      expect(normalizePhoneNumber("+1 415 555 0132", regionCode)).toBe("+14155550132");
+      expect(normalizePhoneNumber("415 555 0132", regionCode)).toBeNull();
+    },
+  );
 
-  it.each(["", "911", "*#06#", "call me"])("returns null for %j", (text) => {
+  test.each(["", "911", "*#06#", "call me"])("returns null for %j", (text) => {
     expect(normalizePhoneNumber(text, "US")).toBeNull();
   });
 });
