@@ -16,6 +16,8 @@ function scrollPages(pageCount: number) {
 
 /** Saves the screen, one file per scrolled page, and fails on a serious accessibility violation. */
 async function captureScreen({ page }: PhonePage, name: string) {
+  // react-native-web gives a modal its role only when the fade-in has ended.
+  await expect(page.locator("[aria-modal]:not([role])")).toHaveCount(0);
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .exclude(".simulator-ui")
