@@ -1,10 +1,8 @@
 import type { KeyValueStorage } from "@/ports/storage";
-import { ZodError, type ZodType } from "zod";
-import { createStoredDocument, type StoredDocument } from "./storedDocument";
+import { ZodError } from "zod";
+import { createStoredDocument, type DocumentFormat, type StoredDocument } from "./storedDocument";
 
-type RecoverableFormat<Value> = {
-  key: string;
-  schema: ZodType<Value>;
+type RecoverableFormat<Value> = DocumentFormat<Value> & {
   /** Replaces a corrupt value. */
   fallback: NoInfer<Value>;
 };
@@ -15,9 +13,10 @@ type RecoverableFormat<Value> = {
  */
 export function createRecoverableDocument<Value>(
   storage: KeyValueStorage,
-  { key, schema, fallback }: RecoverableFormat<Value>,
+  { fallback, ...format }: RecoverableFormat<Value>,
 ): StoredDocument<Value> {
-  const document = createStoredDocument(storage, { key, schema });
+  const document = createStoredDocument(storage, format);
+  const { key } = format;
 
   async function replaceCorruptValue(error: unknown): Promise<never> {
     const isCorrupt = error instanceof SyntaxError || error instanceof ZodError;

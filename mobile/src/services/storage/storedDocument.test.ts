@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 import { z } from "zod";
+import { createRecoverableDocument } from "./recoverableDocument";
 import { createStoredDocument } from "./storedDocument";
 
 const VERSION_1 = { key: "goal", schema: z.number() };
@@ -35,6 +36,15 @@ test("an older version is migrated on read", async () => {
   await createStoredDocument(storage, VERSION_1).write(30);
 
   expect(await createStoredDocument(storage, VERSION_2).read()).toEqual({ goalMin: 30 });
+});
+
+test("a recoverable document migrates an older version instead of resetting it", async () => {
+  const storage = createStorage();
+  await createStoredDocument(storage, VERSION_1).write(30);
+
+  const document = createRecoverableDocument(storage, { ...VERSION_2, fallback: { goalMin: 0 } });
+
+  expect(await document.read()).toEqual({ goalMin: 30 });
 });
 
 test("the current version is not migrated again", async () => {

@@ -3,7 +3,7 @@ import { z } from "zod";
 
 const envelopeSchema = z.object({ version: z.int().min(1), data: z.unknown() });
 
-type DocumentFormat<Value> = {
+export type DocumentFormat<Value> = {
   key: string;
   schema: z.ZodType<Value>;
   /** The function at index `i` converts version `i + 1` to `i + 2`. Append only. */
