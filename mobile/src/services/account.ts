@@ -16,6 +16,7 @@ import type { AccountContext, AccountService, SyncTrigger } from "./types";
 export type Account = Required<AccountService> & {
   userId: string;
   api: ApiClient;
+  reportUnexpectedError: AccountContext["reportUnexpectedError"];
   profile: ProfileService;
   sessions: SessionsService;
   tracking: TrackingService;
@@ -28,7 +29,7 @@ export function createAccount(ports: Ports, userId: string, credentials: Credent
   const disposal = new AbortController();
   const api = createApiClient(ports, credentials);
   const storage = createAccountStorage(ports.storage, userId, disposal.signal);
-  const context: AccountContext = { userId, ports, api, storage };
+  const context: AccountContext = { userId, ports, api, storage, reportUnexpectedError };
 
   const profile = createProfileService(context);
   const sessions = createSessionsService(context, { profile });
@@ -38,7 +39,7 @@ export function createAccount(ports: Ports, userId: string, credentials: Credent
   const nudges = createNudgeService(context);
   const services: AccountService[] = [profile, sessions, purchases, board, nudges];
 
-  function reportSyncError(error: unknown): void {
+  function reportUnexpectedError(error: unknown): void {
     // Failed requests are expected offline, and the next trigger retries them.
     if (!(error instanceof ApiError) && !disposal.signal.aborted) ports.reportError(error);
   }
@@ -46,6 +47,7 @@ export function createAccount(ports: Ports, userId: string, credentials: Credent
   return {
     userId,
     api,
+    reportUnexpectedError,
     profile,
     sessions,
     tracking,
@@ -58,7 +60,9 @@ export function createAccount(ports: Ports, userId: string, credentials: Credent
       await Promise.all([tracking.load(), ...optionalLoads]);
     },
     async sync(trigger: SyncTrigger) {
-      await Promise.all(services.map((service) => service.sync(trigger).catch(reportSyncError)));
+      await Promise.all(
+        services.map((service) => service.sync(trigger).catch(reportUnexpectedError)),
+      );
     },
     dispose() {
       disposal.abort();

@@ -16,6 +16,8 @@ export type AccountContext = {
   api: ApiClient;
   /** Holds this account's keys and no other. */
   storage: KeyValueStorage;
+  /** Reports a failure of background work, unless a request failed or the account is disposed. */
+  reportUnexpectedError(error: unknown): void;
 };
 
 /** `foreground` also covers a launch by the user and a sign-in. */

@@ -1,15 +1,15 @@
-import { ApiError } from "@/api/apiError";
 import type { BuyResult } from "@/ports/billing";
 import type { Unsubscribe } from "@/ports/subscription";
 import type { ProfileService } from "@/services/profile/profileService";
 import { createRetryScheduler } from "@/services/retry/retryScheduler";
+import { TimeoutError } from "@/services/timeout";
 import type { AccountContext, AccountService, ReadonlyStore } from "@/services/types";
 import { PRODUCT_IDS, type ProductId } from "@unlatch/core/catalog/products";
 import pLimit from "p-limit";
 import { createJournal, type JournalEntries } from "./journal";
 import { summarizeSubmissions, type PurchaseOutcome } from "./outcome";
 import { createReconciler } from "./reconciler";
-import { PROMPT_TIMEOUT_MS, StoreTimeoutError, waitForStore } from "./storeTimeout";
+import { PROMPT_TIMEOUT_MS, waitForStore } from "./storeTimeout";
 
 /** Ownership itself is in the profile. Buy and Restore reject when the store fails. */
 export type PurchaseService = AccountService & {
@@ -22,22 +22,18 @@ export function createPurchaseService(
   context: AccountContext,
   { profile }: { profile: ProfileService },
 ): PurchaseService {
-  const { billing, clock, reportError } = context.ports;
+  const { billing, clock } = context.ports;
   const journal = createJournal(context.storage);
   const retries = createRetryScheduler(clock, () => runInBackground(reconcileStore()));
-  const reconciler = createReconciler(context, { profile, journal, retries, reportFailure });
+  const reconciler = createReconciler(context, { profile, journal, retries });
   // Serial, so that a background sync cannot use a tap whose store prompt is still open.
   const enqueue = pLimit(1);
   const reconcileStore = () => enqueue(reconciler.reconcileStore);
   let unsubscribe: Unsubscribe | undefined;
   let isDisposed = false;
 
-  function reportFailure(error: unknown): void {
-    if (!(error instanceof ApiError) && !isDisposed) reportError(error);
-  }
-
   function runInBackground(work: Promise<unknown>): void {
-    work.catch(reportFailure);
+    work.catch(context.reportUnexpectedError);
   }
 
   function handleStoreEvent(): void {
@@ -79,7 +75,7 @@ export function createPurchaseService(
     try {
       return await waitForStore(clock, prompt, PROMPT_TIMEOUT_MS);
     } catch (error) {
-      if (!(error instanceof StoreTimeoutError)) throw error;
+      if (!(error instanceof TimeoutError)) throw error;
       const lateResult = prompt.catch(() => null);
       runInBackground(lateResult.then((result) => enqueue(handleLateResult, productId, result)));
       return { status: "pending" };

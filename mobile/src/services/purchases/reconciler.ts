@@ -20,7 +20,6 @@ type Dependencies = {
   profile: ProfileService;
   journal: Journal;
   retries: RetryScheduler;
-  reportFailure(error: unknown): void;
 };
 
 /** Brings the backend up to date with the store. Calls must not overlap. */
@@ -62,7 +61,7 @@ function computeNextEntry(
 
 export function createReconciler(
   context: AccountContext,
-  { profile, journal, retries, reportFailure }: Dependencies,
+  { profile, journal, retries }: Dependencies,
 ): Reconciler {
   const { billing, clock } = context.ports;
 
@@ -95,7 +94,7 @@ export function createReconciler(
         clock.getTimeMs(),
       );
     // A rejection would show a completed payment as failed. The next run repeats the submissions.
-    await journal.updateEntries(productIds, getNextEntry).catch(reportFailure);
+    await journal.updateEntries(productIds, getNextEntry).catch(context.reportUnexpectedError);
     updateRetrySchedule(submissions.find(({ status }) => status === "unconfirmed")?.error);
     return submissions;
   }

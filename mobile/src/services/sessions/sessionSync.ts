@@ -20,17 +20,13 @@ export function createSessionSync(
   repository: SessionRepository,
   profile: Pick<ProfileService, "refreshProfile">,
 ): SessionSync {
-  const { ports } = context;
+  const { ports, reportUnexpectedError } = context;
   const retryScheduler = createRetryScheduler(ports.clock, startSync);
   const enqueue = pLimit(1);
   let lastAttempt = Promise.resolve();
   let unfinishedAttemptCount = 0;
   let isDownloadDue = false;
   let isDisposed = false;
-
-  function reportUnexpectedError(error: unknown): void {
-    if (!(error instanceof ApiError) && !isDisposed) ports.reportError(error);
-  }
 
   async function exchangeSessions(): Promise<void> {
     const acceptedCount = await uploadOutbox(context, repository);

@@ -1,4 +1,5 @@
 import type { Ports } from "@/ports/ports";
+import { waitWithTimeout } from "@/services/timeout";
 import { getEffectiveZone, type TrackingState } from "@unlatch/core/lock/trackingState";
 import { classifyReading, isReadingStale } from "@unlatch/core/presence/classifyReading";
 import { canReadInBackground, canReadLocation } from "@unlatch/core/presence/locationAccess";
@@ -33,13 +34,7 @@ export function createPositionChecker(
 
   /** Resolves to null on a timeout and on a rejection, which means that the phone has no fix. */
   function requestReading(timeoutMs: number): Promise<LocationReading | null> {
-    return new Promise((resolve) => {
-      const cancelTimeout = clock.startTimer(timeoutMs, () => resolve(null));
-      location
-        .getReading()
-        .then(resolve, () => resolve(null))
-        .finally(cancelTimeout);
-    });
+    return waitWithTimeout(clock, location.getReading(), timeoutMs).catch(() => null);
   }
 
   function submitReading(reading: LocationReading): Promise<void> {
