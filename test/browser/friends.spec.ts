@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 import { DEMO_STRANGERS } from "../../dev/friends/demoPeople";
 import { ensureDemoPerson } from "../../dev/friends/seedDemoFriends";
+import { getButton } from "./support/appPage";
 import { test as base } from "./support/fixtures";
 import type { PhonePage } from "./support/phonePage";
 import type { TestBackend } from "./support/testBackend";
@@ -13,10 +14,6 @@ const test = base.extend<{ ada: User; ben: User }>({
   ben: async ({ backend }, runTest) =>
     runTest(await backend.addUser({ username: "ben_lifts", displayName: "Ben" })),
 });
-
-function getButton(phone: PhonePage, name: string | RegExp) {
-  return phone.app.getByRole("button", { name, exact: true });
-}
 
 async function openFriends(phone: PhonePage, user: User) {
   await phone.signInAs(user);

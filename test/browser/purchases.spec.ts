@@ -1,4 +1,5 @@
 import { expect } from "@playwright/test";
+import { openSettings } from "./support/appPage";
 import { test } from "./support/fixtures";
 import type { PhonePage } from "./support/phonePage";
 
@@ -10,11 +11,6 @@ const getStore = (phone: PhonePage) => phone.app.getByRole("dialog", { name: "St
 const getNotice = (phone: PhonePage) => getStore(phone).getByRole("status");
 const getProCard = (phone: PhonePage) =>
   getStore(phone).getByRole("radio", { name: "Unlatch Pro" });
-
-async function openSettings(phone: PhonePage) {
-  await phone.app.getByRole("tab", { name: "Profile" }).click();
-  await getButton(phone, "Settings").click();
-}
 
 async function openStoreFromCharacter(phone: PhonePage) {
   await phone.app.getByRole("tab", { name: "Profile" }).click();

@@ -1,6 +1,4 @@
-function formatCount(count: number, singular: string, plural: string): string {
-  return `${count} ${count === 1 ? singular : plural}`;
-}
+import { formatCount } from "@/utils/format";
 
 export const blockingText = {
   shield: {
@@ -28,12 +26,12 @@ export const blockingText = {
     saveFailed: "Your choice couldn’t be saved. Try again.",
     noMatchTitle: "No apps found",
     noMatchHint: "Check the spelling, or try a shorter name.",
-    formatApps: (count: number): string => formatCount(count, "app", "apps"),
+    formatApps: (count: number): string => formatCount(count, "app"),
     formatCategories: (count: number): string => formatCount(count, "category", "categories"),
-    formatWebsites: (count: number): string => formatCount(count, "website", "websites"),
+    formatWebsites: (count: number): string => formatCount(count, "website"),
     formatAppLimit: (maxCount: number): string =>
       `iPhone can lock up to ${maxCount} apps picked one by one. Pick fewer, or pick only whole categories.`,
     formatSave: (count: number): string =>
-      count === 0 ? "Save with no apps" : `Save ${formatCount(count, "app", "apps")}`,
+      count === 0 ? "Save with no apps" : `Save ${formatCount(count, "app")}`,
   },
 };

@@ -12,8 +12,12 @@ export function formatXp(xp: number): string {
 }
 
 /** "1 day", "12 days". */
-export function formatCount(count: number, singularNoun: string): string {
-  return `${formatNumber(count)} ${singularNoun}${count === 1 ? "" : "s"}`;
+export function formatCount(
+  count: number,
+  singularNoun: string,
+  pluralNoun = `${singularNoun}s`,
+): string {
+  return `${formatNumber(count)} ${count === 1 ? singularNoun : pluralNoun}`;
 }
 
 /** "45 min", "2 h", "1 h 5 min". */
